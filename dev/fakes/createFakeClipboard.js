@@ -1,0 +1,11 @@
+/** `copiedTexts` lists each copied text. */
+export function createFakeClipboard() {
+  const copiedTexts = [];
+
+  return {
+    copiedTexts,
+    async copyText(text) {
+      copiedTexts.push(text);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+/** Fake network status, initially online. `setOnline` notifies the subscribers. */
+export function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+    isOnline: () => isOnline,
+  };
+}
