@@ -1,0 +1,1 @@
+"""Tools for development, tests and benchmarks. A deployment does not need them."""

@@ -1,0 +1,6 @@
+"""Size limits of the sync protocol."""
+
+MAX_REQUEST_BYTES = 5 * 1024 * 1024
+MAX_PUSH_RECORDS = 200
+MAX_PAGE_BYTES = 5 * 1024 * 1024
+MAX_PAGE_RECORDS = 200

@@ -1,0 +1,18 @@
+from apiflask import APIBlueprint
+from sqlalchemy import select
+
+from flipsign_server.database import open_read_connection
+from flipsign_server.openapi import DATABASE_ERRORS
+from flipsign_server.route_schemas import HealthResponse
+
+blueprint = APIBlueprint("health", __name__)
+
+
+@blueprint.get("/health")
+@blueprint.output(HealthResponse)
+@blueprint.doc(operation_id="getHealth", responses=DATABASE_ERRORS)
+def get_health() -> HealthResponse:
+    """Check that the database answers."""
+    with open_read_connection() as connection:
+        connection.execute(select(1))
+    return HealthResponse(status="ok")
