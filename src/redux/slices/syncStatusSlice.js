@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState: { isOnline: true },
+  reducers: {},
+});

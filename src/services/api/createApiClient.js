@@ -1,0 +1,3 @@
+export function createApiClient(baseUrl) {
+  return { baseUrl };
+}
