@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { SHADOW, SIZE, SPACE } from '../../constants/layout';
+import { Notice } from './Notice';
+
+const TOAST_CONFIG = {
+  notice: ({ isVisible, text1, text2, props }) => (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Notice tone={props.tone} title={text1} message={text2} style={styles.notice} />
+    </View>
+  ),
+};
+
+/** Draws the toasts of `showToast` at `topOffset` in its parent. The last host mounted gets them. */
+export function ToastHost({ topOffset }) {
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '100%',
+    maxWidth: SIZE.columnMaxWidth,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'none',
+  },
+  notice: { boxShadow: SHADOW.floating },
+});

@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of everything tappable. `pressedStyle` replaces the default press feedback. */
+export function Touchable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+});

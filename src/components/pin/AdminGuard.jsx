@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { IsCoveredByGateContext, useAdminAccess } from '../../hooks/useAdminAccess';
+import { Page, Screen } from '../common/Screen';
+import { PinGate } from './PinGate';
+
+/**
+ * Covers a Settings screen with the PIN gate while Settings is locked. The screen stays mounted, so
+ * an unsaved edit survives the idle lock.
+ */
+export function AdminGuard({ isTab = false, children }) {
+  const { isUnlocked, recordActivity } = useAdminAccess();
+  const isGateShown = useIsFocused() && !isUnlocked;
+
+  useEffect(() => {
+    if (isGateShown) Keyboard.dismiss();
+  }, [isGateShown]);
+
+  function observeTouch() {
+    recordActivity();
+    return false;
+  }
+
+  return (
+    <>
+      <View
+        onStartShouldSetResponderCapture={observeTouch}
+        style={isUnlocked ? styles.visible : styles.hidden}
+      >
+        <IsCoveredByGateContext value={!isUnlocked}>{children}</IsCoveredByGateContext>
+      </View>
+      {isGateShown && (isTab ? <TabGate /> : <StackGate />)}
+    </>
+  );
+}
+
+function TabGate() {
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={styles.tabContent}>
+        <PinGate />
+      </ScrollView>
+    </Page>
+  );
+}
+
+function StackGate() {
+  return (
+    <Screen>
+      <PinGate />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
+  tabContent: { flexGrow: 1, padding: SPACE.lg },
+});

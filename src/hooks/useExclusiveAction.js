@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+
+/**
+ * Returns `[runAction, isRunning]`. `runAction` ignores calls made while `action` is running, so a
+ * double tap runs it once.
+ */
+export function useExclusiveAction(action) {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function runAction(...args) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return [runAction, isRunning];
+}

@@ -1,0 +1,1 @@
+export const backupRoutes = { firstLaunch: {}, parent: {}, admin: {}, child: {} };

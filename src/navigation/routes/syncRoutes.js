@@ -1,0 +1,1 @@
+export const syncRoutes = { firstLaunch: {}, parent: {}, admin: {}, child: {} };

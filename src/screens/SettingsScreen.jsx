@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { BackupReminder } from '../components/backup/BackupReminder';
+import { IconButton } from '../components/common/IconButton';
+import { ListRow } from '../components/common/ListRow';
+import { RowGroup } from '../components/common/RowGroup';
+import { Page } from '../components/common/Screen';
+import { Section } from '../components/common/Section';
+import { TabHeader } from '../components/common/TabHeader';
+import { SyncSettingsRow } from '../components/sync/SyncSettingsRow';
+import { SPACE } from '../constants/layout';
+import { useAdminAccess } from '../hooks/useAdminAccess';
+import { useSettingsSummary } from '../hooks/useSettingsSummary';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+
+export function SettingsScreen({ navigation }) {
+  const { lock } = useAdminAccess();
+  const { isWide } = useWindowLayout();
+  const summary = useSettingsSummary();
+
+  const renderLink = (routeName, icon, title, subtitle) => (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={styles.content}>
+        <TabHeader caption="Administrator" title="Settings">
+          <IconButton icon="lock-closed-outline" label="Lock Settings" onPress={lock} />
+        </TabHeader>
+        <View style={[styles.columns, isWide && styles.wideColumns]}>
+          <View style={[styles.columns, isWide && styles.wideColumn]}>
+            <Section title="Workplace">
+              <RowGroup>
+                {renderLink('Items', 'list-outline', 'Items', summary.items)}
+                {renderLink('Staff', 'people-outline', 'Staff', summary.staff)}
+                {renderLink('Locations', 'location-outline', 'Locations', summary.locations)}
+                {renderLink('ClosedDays', 'bed-outline', 'Closed days', summary.closedDays)}
+              </RowGroup>
+            </Section>
+            <Section title="This device">
+              <RowGroup>
+                <SyncSettingsRow />
+                {renderLink('ChangePin', 'key-outline', 'Change PIN', 'Protects these settings')}
+              </RowGroup>
+            </Section>
+          </View>
+          <Section title="Your records" style={isWide && styles.wideColumn}>
+            <BackupReminder />
+            <RowGroup>
+              {renderLink('Backup', 'shield-checkmark-outline', 'Backup', summary.backup)}
+              {renderLink('Restore', 'refresh-outline', 'Restore', 'Add records from a backup')}
+              {renderLink('ExportCsv', 'grid-outline', 'Export CSV', 'History for a spreadsheet')}
+            </RowGroup>
+          </Section>
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
+  columns: { gap: SPACE.lg },
+  wideColumns: { flexDirection: 'row', gap: SPACE.xl },
+  wideColumn: { flex: 1 },
+});
