@@ -1,0 +1,6 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+// Must run at module scope, before the first render hides the splash screen.
+preventAutoHideAsync();
+
+export const splashScreen = { hide };
