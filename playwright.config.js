@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import { createBaseConfig } from './e2e/support/createBaseConfig';
+
+export default defineConfig(createBaseConfig(), {
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  testIgnore: '**/e2e/screenshots/**',
+});
