@@ -7,11 +7,18 @@ async function deleteIfExists(fileOrDirectory) {
   if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
 
+/** Expo's native bridge rejects subclasses of Uint8Array, such as the Buffer a cipher returns. */
+function toPlainBytes(content) {
+  return typeof content === 'string'
+    ? new TextEncoder().encode(content)
+    : new Uint8Array(content.buffer, content.byteOffset, content.byteLength);
+}
+
 /** On iOS a full disk is a catchable error through a handle, but not through `File.write`. */
 async function appendToFile(file, content) {
   const handle = file.open(FileMode.Append);
   try {
-    handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+    handle.writeBytes(toPlainBytes(content));
   } finally {
     handle.close();
   }
