@@ -1,1 +1,8 @@
-export const historyRoutes = { firstLaunch: {}, parent: {}, admin: {}, child: {} };
+import { DayDetailScreen } from '../../screens/DayDetailScreen';
+import { ExportCsvScreen } from '../../screens/ExportCsvScreen';
+
+export const historyRoutes = {
+  parent: { DayDetail: DayDetailScreen },
+  admin: { ExportCsv: ExportCsvScreen },
+  child: { DayDetail: DayDetailScreen },
+};

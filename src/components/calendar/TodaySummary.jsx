@@ -1,0 +1,18 @@
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectTodayChecklists } from '../../redux/selectors/calendarSelectors';
+import { RowGroup } from '../common/RowGroup';
+import { Section } from '../common/Section';
+import { ChecklistRow } from '../dayDetail/ChecklistRow';
+
+export function TodaySummary({ onPress }) {
+  const checklists = useFocusedSelector(selectTodayChecklists);
+  return (
+    <Section title="Today">
+      <RowGroup>
+        {checklists.map((checklist) => (
+          <ChecklistRow key={checklist.folder} checklist={checklist} onPress={onPress} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
