@@ -3,13 +3,11 @@
 from pathlib import Path
 
 from apiflask import APIFlask
-from flask import Response
-from flask_compress import Compress
 from flask_cors import CORS
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from flipsign_server.database import ENGINE_OPTIONS, db
+from flipsign_server.database import configure_database, db
 from flipsign_server.errors import register_error_handlers
 from flipsign_server.openapi import configure_openapi
 from flipsign_server.request_body import (
@@ -17,8 +15,9 @@ from flipsign_server.request_body import (
     DepthCheckedJSONProvider,
     buffer_request_body,
 )
+from flipsign_server.responses import compress_response, disable_caching
 from flipsign_server.routes import health, parent_tokens, sync, workspaces
-from flipsign_server.settings import Settings, parse_database_url
+from flipsign_server.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -28,17 +27,12 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app = APIFlask(__name__, title="Flipsign sync API", version="1.0.0", docs_path=None)
     app.json = DepthCheckedJSONProvider(app)
     app.config.update(
-        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
-        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
         MAX_CONTENT_LENGTH=MAX_BUFFERED_BYTES,
-        COMPRESS_ALGORITHM="gzip",
-        COMPRESS_LEVEL=1,
         WORKSPACE_CREATIONS_PER_HOUR=settings.workspace_creations_per_hour,
     )
 
-    db.init_app(app)
+    configure_database(app, settings.database_url)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    Compress(app)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)
     if settings.trusted_proxy_count:
@@ -48,12 +42,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     register_error_handlers(app)
     app.before_request(buffer_request_body)
     app.after_request(disable_caching)
+    app.after_request(compress_response)
     for route_module in (health, parent_tokens, sync, workspaces):
         app.register_blueprint(route_module.blueprint)
     return app
-
-
-def disable_caching(response: Response) -> Response:
-    """Keep credentials and the PIN hash out of proxy caches and the device's HTTP cache."""
-    response.headers["Cache-Control"] = "no-store"
-    return response

@@ -9,7 +9,7 @@ from flask import request
 from sqlalchemy import and_, bindparam, select
 
 from flipsign_server.credentials import hash_credential
-from flipsign_server.database import open_read_connection
+from flipsign_server.database import fetch_rows
 from flipsign_server.models import ParentToken, Workspace
 
 PARENT_TOKEN_HEADER = "X-Parent-Token"
@@ -66,9 +66,8 @@ def find_caller(sync_key: str) -> Caller | None:
         "sync_key_hash": hash_credential(sync_key),
         "token_hash": hash_credential(request.headers.get(PARENT_TOKEN_HEADER, "")),
     }
-    with open_read_connection() as connection:
-        row = connection.execute(SELECT_CALLER, parameters).first()
-    return Caller(*row) if row else None
+    rows = fetch_rows(SELECT_CALLER, parameters)
+    return Caller(*rows[0]) if rows else None
 
 
 @sync_key_auth.error_handler

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import Boolean, bindparam, case, func, or_, select
 
 from flipsign_server.auth import Caller
-from flipsign_server.database import open_read_connection
+from flipsign_server.database import fetch_rows
 from flipsign_server.limits import MAX_PAGE_BYTES, MAX_PAGE_RECORDS
 from flipsign_server.models import Record
 
@@ -43,8 +43,7 @@ def read_page(caller: Caller, since: datetime) -> Page:
         "since": since,
         "is_parent": caller.is_parent,
     }
-    with open_read_connection() as connection:
-        rows = connection.execute(SELECT_PAGE, parameters).all()
+    rows = fetch_rows(SELECT_PAGE, parameters)
     page_rows = [row for row in rows[:MAX_PAGE_RECORDS] if row.body is not None]
     return Page(
         bodies=[row.body for row in page_rows],

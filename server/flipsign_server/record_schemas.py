@@ -3,7 +3,7 @@
 from typing import Annotated, Literal, Self
 
 from pydantic import ConfigDict, Field, model_validator
-from typing_extensions import TypeAliasType
+from typing_extensions import TypeAliasType, TypedDict
 
 from flipsign_server.field_types import (
     DATE_PATTERN,
@@ -24,12 +24,10 @@ Title = Annotated[str, Field(min_length=1, max_length=60)]
 Comment = Annotated[str, Field(max_length=200)]
 
 
-class ClosedModel(CamelCaseModel):
+class BaseRecord(CamelCaseModel):
     # Ignoring an unknown field would acknowledge data that the server did not store.
     model_config = ConfigDict(extra="forbid")
 
-
-class BaseRecord(ClosedModel):
     type: str
     id: Uuid
     updated_at: Instant
@@ -93,7 +91,9 @@ class ClosedDate(BaseRecord):
     deleted: bool
 
 
-class ItemState(ClosedModel):
+# ItemState and SnapshotItem occur many times per record, and a TypedDict validates faster than
+# a model. Both inherit the configuration of the model that contains them.
+class ItemState(TypedDict):
     status: ItemStatus
     comment: Comment | None
     at: Instant
@@ -116,7 +116,7 @@ class Session(BaseRecord):
         return self
 
 
-class SnapshotItem(ClosedModel):
+class SnapshotItem(TypedDict):
     item_id: Uuid
     title: Title
     location: Name | None

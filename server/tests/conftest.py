@@ -1,8 +1,8 @@
-import flask_migrate
 import psycopg
 import pytest
 
 from dev_tools.databases import create_temporary_database
+from dev_tools.gunicorn_process import run_migrations
 from flipsign_server import create_app
 from flipsign_server.database import db
 from flipsign_server.settings import Settings
@@ -13,9 +13,7 @@ from tests.factories import PIN, build_pin
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
-        with create_app(Settings(database_url=url)).app_context():
-            flask_migrate.upgrade()
-            db.engine.dispose()
+        run_migrations(url)
         yield url
 
 
@@ -43,7 +41,8 @@ def build_app(database, database_url, monkeypatch):
     yield build
     for app in apps:
         with app.app_context():
-            db.engine.dispose()
+            for engine in db.engines.values():
+                engine.dispose()
 
 
 @pytest.fixture

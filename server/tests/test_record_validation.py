@@ -73,6 +73,10 @@ INVALID_RECORDS = [
         build_completion_record(items=[build_snapshot_item(status="skipped")]),
         "items.0.status: Input should be 'unconfirmed', 'done' or 'attention'",
     ),
+    (
+        build_completion_record(items=[build_snapshot_item(photo=None)]),
+        "items.0.photo: Extra inputs are not permitted",
+    ),
     (build_note(text="x" * 501), "text: String should have at most 500 characters"),
 ]
 

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 from sqlalchemy import select
 
-from flipsign_server.database import open_read_connection
+from flipsign_server.database import fetch_rows
 from flipsign_server.openapi import DATABASE_ERRORS
 from flipsign_server.route_schemas import HealthResponse
 
@@ -13,6 +13,5 @@ blueprint = APIBlueprint("health", __name__)
 @blueprint.doc(operation_id="getHealth", responses=DATABASE_ERRORS)
 def get_health() -> HealthResponse:
     """Check that the database answers."""
-    with open_read_connection() as connection:
-        connection.execute(select(1))
+    fetch_rows(select(1), {})
     return HealthResponse(status="ok")

@@ -1,4 +1,3 @@
-import json
 from datetime import UTC, datetime
 
 from apiflask import APIBlueprint, HTTPError
@@ -89,10 +88,10 @@ def pull_records(query: PullQuery) -> Response:
     reject_wrong_parent_token()
     page = read_page(get_caller(), datetime.fromisoformat(query.since) if query.since else EPOCH)
     # The bodies are already validated JSON, so they are joined without being parsed again.
-    document = (
-        f'{{"records":[{",".join(page.bodies)}],'
-        f'"cursor":"{format_instant(page.cursor)}",'
-        f'"hasMore":{json.dumps(page.has_more)}}}'
+    document = b'{"records":[%b],"cursor":"%b","hasMore":%b}' % (
+        b",".join(body.encode() for body in page.bodies),
+        format_instant(page.cursor).encode(),
+        b"true" if page.has_more else b"false",
     )
     return Response(document, mimetype="application/json")
 
