@@ -34,7 +34,9 @@ def configure_database(app: Flask, database_url: str) -> None:
     db.init_app(app)
 
 
-def fetch_rows(statement: Executable, parameters: Mapping[str, Any]) -> Sequence[Row[*tuple[Any, ...]]]:
+def fetch_rows(
+    statement: Executable, parameters: Mapping[str, Any]
+) -> Sequence[Row[*tuple[Any, ...]]]:
     """Run one SELECT in one round trip: no ping, BEGIN or ROLLBACK.
 
     If the pooled connection has closed, the statement is repeated on a new one.
