@@ -16,6 +16,15 @@ function hasItemStates(session) {
   return session !== undefined && Object.keys(session.itemStates).length > 0;
 }
 
+function isBeforeCarryOverEnd(now) {
+  return new Date(now).getHours() < CLOSING_CARRY_OVER_END_HOUR;
+}
+
+/** Returns a key that changes when a new day starts: at midnight, and again when carry-over ends. */
+export function getDayKey(now) {
+  return `${toLocalDate(now)}:${isBeforeCarryOverEnd(now) ? 'night' : 'day'}`;
+}
+
 /** Closing begins at its first check or when the day's opening is registered. */
 function isClosingInProgress({ date, sessionsById, completionRecords }) {
   return (
@@ -38,7 +47,7 @@ export function getCurrentSessionDate({ folder, now, items, sessionsById, comple
     getSessionProgress(session, items).hasProgress;
   const isLateClosing =
     folder === 'closing' &&
-    new Date(now).getHours() < CLOSING_CARRY_OVER_END_HOUR &&
+    isBeforeCarryOverEnd(now) &&
     isClosingInProgress({ date: yesterday, sessionsById, completionRecords });
 
   return hasRecentProgress || isLateClosing ? yesterday : today;

@@ -1,3 +1,5 @@
+import { formatCount } from './text';
+
 /**
  * The only comparison of a scanned or typed code with an item's QR value: exact after trimming.
  * There is no case folding and no Unicode normalisation, and empty text never matches.
@@ -18,4 +20,15 @@ export function findItemsByCode(items, inputText) {
  */
 export function getScannedText(event) {
   return event.raw ?? event.data ?? '';
+}
+
+export const MISMATCH_MESSAGE = 'Code does not match this item';
+
+/** Names the items whose value is `inputText`, or returns `undefined` when there are none. */
+export function describeCodeOwners(items, inputText) {
+  const [firstItem, ...otherItems] = findItemsByCode(items, inputText);
+  if (!firstItem) return undefined;
+  const others =
+    otherItems.length > 0 ? ` and ${formatCount(otherItems.length, 'other item')}` : '';
+  return `This one is for “${firstItem.title}”${others}.`;
 }

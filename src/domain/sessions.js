@@ -1,3 +1,12 @@
+import { object } from 'yup';
+import { MAX_LENGTH } from './limits';
+import { compareByOrder } from './records';
+import { createTextSchema } from './text';
+
+export const commentFormSchema = object({
+  comment: createTextSchema({ maxLength: MAX_LENGTH.comment }),
+});
+
 export const FOLDERS = ['opening', 'closing'];
 
 const UNCONFIRMED_STATE = Object.freeze({
@@ -69,14 +78,12 @@ export function createSnapshotItem(item, itemState, locationName) {
   };
 }
 
-/**
- * Returns the index of the first unfinished item after `previousIndex`, wrapping round at the end,
- * or -1 when every item is done.
- */
-export function findNextUnfinishedIndex(statuses, previousIndex) {
-  const isUnfinished = (status) => status !== 'done';
-  const nextIndex = statuses.findIndex(
-    (status, index) => index > previousIndex && isUnfinished(status),
-  );
-  return nextIndex === -1 ? statuses.findIndex(isUnfinished) : nextIndex;
+/** Returns the first of `unfinishedItems` that follows `previousItem`, wrapping round at the end. */
+export function findNextUnfinishedItem(unfinishedItems, previousItem) {
+  const nextItem =
+    previousItem &&
+    unfinishedItems.find(
+      (item) => compareByOrder(item, previousItem) > 0 && item.id !== previousItem.id,
+    );
+  return nextItem ?? unfinishedItems[0];
 }

@@ -47,3 +47,7 @@ export function getInitials(name) {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words.map((word) => ([...word][0] ?? '').toUpperCase()).join('');
 }
+
+export function isAsciiText(text) {
+  return /^[\x20-\x7E]*$/.test(text);
+}

@@ -23,6 +23,7 @@ export function Button({
   variant = 'primary',
   isDisabled = false,
   isBusy = false,
+  isCompact = false,
   style,
   ...touchableProps
 }) {
@@ -39,9 +40,10 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />}
       {!isBusy && icon && <Icon name={icon} tone={tone} />}
       <AppText
-        variant={variant === 'text' ? 'label' : 'subheading'}
+        variant={variant === 'text' || isCompact ? 'label' : 'subheading'}
         tone={tone}
         isCentered
+        isCompact={isCompact}
         style={styles.label}
       >
         {label}

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   findCurrentRegistration,
   getCurrentSessionDate,
+  getDayKey,
   getDefaultFolder,
 } from '../../domain/carryOver';
 import { getHandoverStartDate } from '../../domain/notes';
@@ -53,6 +54,16 @@ export function selectItemState(state, item) {
   return getItemState(selectCurrentSession(state, item.folder), item);
 }
 
+/** Returns the active items that pass Today's filters. `locationId` is `null` for all locations. */
+export function selectFilteredItems(state, { folder, locationId, isUnfinishedOnly }) {
+  const session = selectCurrentSession(state, folder);
+  return selectActiveItems(state, folder).filter(
+    (item) =>
+      (locationId === null || item.locationId === locationId) &&
+      !(isUnfinishedOnly && getItemState(session, item).status === 'done'),
+  );
+}
+
 export const selectProgress = createSelector(
   [selectCurrentSession, selectActiveItems],
   getSessionProgress,
@@ -83,6 +94,8 @@ export const selectUsedLocations = createSelector(
     return locations.filter((location) => usedIds.has(location.id));
   },
 );
+
+export const selectDayKey = createSelector([selectNow], getDayKey);
 
 export function selectDefaultFolder(state) {
   return getDefaultFolder({
