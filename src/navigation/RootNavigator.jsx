@@ -8,7 +8,9 @@ import { useTheme } from '../hooks/useTheme';
 import { selectRole } from '../redux/slices/installationSlice';
 import { selectHasPin } from '../redux/slices/secretsSlice';
 import { MissingPinScreen } from '../screens/MissingPinScreen';
+import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PinSetupScreen } from '../screens/PinSetupScreen';
+import { RegisterCompletionScreen } from '../screens/RegisterCompletionScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { ChildTabs, ParentTabs } from './RoleTabs';
 import { backupRoutes } from './routes/backupRoutes';
@@ -30,7 +32,7 @@ function renderRoutes(groupName) {
 
 const renderAdminGuard = ({ children }) => <AdminGuard>{children}</AdminGuard>;
 
-function renderScreens(role, hasPin) {
+function renderScreens(role, hasPin, lockSettings) {
   if (role === null) {
     return (
       <>
@@ -52,6 +54,16 @@ function renderScreens(role, hasPin) {
   return (
     <>
       <Stack.Screen name="Tabs" component={ParentTabs} />
+      <Stack.Screen
+        name="RegisterCompletion"
+        component={RegisterCompletionScreen}
+        listeners={{ focus: lockSettings }}
+      />
+      <Stack.Screen
+        name="NoteEditor"
+        component={NoteEditorScreen}
+        listeners={{ focus: lockSettings }}
+      />
       {renderRoutes('parent')}
       <Stack.Group screenLayout={renderAdminGuard}>{renderRoutes('admin')}</Stack.Group>
     </>
@@ -73,7 +85,7 @@ export function RootNavigator() {
     <AdminAccessContext value={adminAccess}>
       <NavigationContainer key={role} theme={theme}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(role, hasPin)}
+          {renderScreens(role, hasPin, adminAccess.lock)}
         </Stack.Navigator>
       </NavigationContainer>
     </AdminAccessContext>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { FIXED_COLORS } from '../../constants/colors';
 import { CORNER, SIZE, SPACE } from '../../constants/layout';
 import { formatShortDate, toLocalDate } from '../../domain/dates';
@@ -41,12 +42,12 @@ function RegistrationLine({ registration: { date, completedAt, staffName } }) {
   const { formatTime } = useTimeFormat();
   const dateSuffix = toLocalDate(completedAt) === date ? '' : ` for ${formatShortDate(date)}`;
   return (
-    <View style={styles.registration}>
+    <Animated.View entering={FadeIn} style={styles.registration}>
       <Icon name="checkmark-circle" color={white} size={SIZE.icon} />
       <AppText variant="smallLabel" style={[styles.text, styles.registrationText]}>
         {`Registered ${formatTime(completedAt)} by ${staffName}${dateSuffix}`}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -6,10 +6,10 @@ import { Section } from '../common/Section';
 import { NoteCard } from './NoteCard';
 
 /** The notes of today and back to the previous open day. */
-export function HandoverNotes({ action, emptyMessage, onLayout }) {
+export function HandoverNotes({ action, emptyMessage }) {
   const notes = useSelector(selectHandoverNotes);
   return (
-    <Section title="Handover notes" action={action} onLayout={onLayout}>
+    <Section title="Handover notes" action={action}>
       {notes.map((note) => (
         <NoteCard key={note.id} note={note} />
       ))}
