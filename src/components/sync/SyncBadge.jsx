@@ -1,3 +1,7 @@
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { Pill } from '../common/Pill';
+
 export function SyncBadge() {
-  return null;
+  const { isOn, ...summary } = useSyncSummary();
+  return isOn ? <Pill {...summary} /> : null;
 }

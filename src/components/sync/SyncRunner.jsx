@@ -1,3 +1,6 @@
+import { useSyncLoop } from '../../hooks/useSyncLoop';
+
 export function SyncRunner() {
+  useSyncLoop();
   return null;
 }

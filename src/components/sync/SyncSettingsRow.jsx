@@ -1,5 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { ListRow } from '../common/ListRow';
 
 export function SyncSettingsRow() {
-  return <ListRow icon="cloud-outline" title="Sync" subtitle="Off" />;
+  const navigation = useNavigation();
+  const { isOn, label } = useSyncSummary();
+  return (
+    <ListRow
+      icon="cloud-outline"
+      title="Sync"
+      subtitle={isOn ? label : 'Off'}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
 }

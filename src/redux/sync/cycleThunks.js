@@ -1,0 +1,102 @@
+// A cycle repairs an interrupted change of role or key, pulls, and then pushes.
+import { ApiError } from '../../services/api/ApiError';
+import { selectDevices } from '../selectors/recordSelectors';
+import { selectMembership, selectOwnDeviceEntry } from '../selectors/syncSelectors';
+import { selectDeviceId, selectRole } from '../slices/installationSlice';
+import { recordsRemoved } from '../slices/recordSlices';
+import { checkpointChanged, selectCheckpoint } from '../slices/syncCheckpointSlice';
+import { syncEnded } from '../slices/syncStatusSlice';
+import { saveDeviceRecord, saveRole } from '../thunks/installationThunks';
+import { assertAccessCurrent, createAccess, isAccessCurrent } from './access';
+import { requeueEntries } from './queueThunks';
+import { runWithSyncLock } from './syncLock';
+import { pullRecords, pushRecords } from './transferThunks';
+
+const REFUSALS_BY_ERROR_KIND = { unauthorized: 'key', forbidden: 'token' };
+
+/** Removes the `device` records of other devices, which belong to one workspace only. */
+export const removeOtherDevices = () => (dispatch, getState) => {
+  const deviceId = selectDeviceId(getState());
+  dispatch(recordsRemoved(selectDevices(getState()).filter((device) => device.id !== deviceId)));
+};
+
+/** Queues everything, and only then saves the checkpoint that says this was done. */
+const restartFromBeginning = (access, credentialsHash) => async (dispatch, getState) => {
+  await dispatch(requeueEntries(['synced', 'failed']));
+  assertAccessCurrent(getState(), access);
+  dispatch(checkpointChanged({ credentialsHash, cursor: null, lastAcknowledgedAt: null }));
+};
+
+const prepareCheckpoint =
+  (access) =>
+  async (dispatch, getState, { crypto }) => {
+    const credentialsHash = await crypto.hashSha256(`${access.syncKey}:${access.parentToken}`);
+    if (selectCheckpoint(getState()).credentialsHash === credentialsHash) return;
+    dispatch(checkpointChanged({ refusal: null }));
+    dispatch(removeOtherDevices());
+    await dispatch(restartFromBeginning(access, credentialsHash));
+  };
+
+const updateOwnDeviceRecord = () => async (dispatch, getState) => {
+  const role = selectRole(getState());
+  if (selectOwnDeviceEntry(getState())?.record.role !== role) {
+    await dispatch(saveDeviceRecord(role));
+  }
+};
+
+/** Pulls and then pushes. The caller holds the sync lock. Rejects on the first failure. */
+export const exchangeRecords = (access, shouldDetectRestore) => async (dispatch, getState) => {
+  await dispatch(prepareCheckpoint(access));
+  await dispatch(pullRecords(access));
+  await dispatch(updateOwnDeviceRecord());
+  try {
+    await dispatch(pushRecords(access, shouldDetectRestore));
+  } catch (error) {
+    if (error.kind !== 'conflict') throw error;
+    await dispatch(restartFromBeginning(access, selectCheckpoint(getState()).credentialsHash));
+    await dispatch(pullRecords(access));
+    await dispatch(pushRecords(access, false));
+  }
+};
+
+/** Stores the outcome of a cycle. `error` is `null` after a success. */
+const endCycle = (error) => (dispatch) => {
+  const refusal = REFUSALS_BY_ERROR_KIND[error?.kind] ?? null;
+  if (error === null || refusal !== null) {
+    dispatch(checkpointChanged({ refusal }));
+    dispatch(syncEnded(null));
+  } else {
+    dispatch(syncEnded(error instanceof ApiError ? 'server' : 'storage'));
+  }
+};
+
+/**
+ * Runs one cycle if the device has a key. Never rejects: resolves to the error that ended the
+ * cycle, or to `null`. See `pushRecords` for `shouldDetectRestore`.
+ */
+export const runSyncCycle =
+  ({ shouldDetectRestore = true } = {}) =>
+  (dispatch, getState) =>
+    dispatch(
+      runWithSyncLock(async (signal) => {
+        // Storing or erasing the token is the write that commits a change of role.
+        const { role, parentToken } = selectMembership(getState());
+        if (parentToken !== null && role !== 'parent') await dispatch(saveRole('parent'));
+
+        const access = createAccess(getState(), signal);
+        if (access.role === null || access.syncKey === null) return null;
+        const error = await dispatch(exchangeRecords(access, shouldDetectRestore)).then(
+          () => null,
+          (cycleError) => cycleError,
+        );
+        if (!isAccessCurrent(getState(), access)) return null;
+        dispatch(endCycle(error));
+        return error;
+      }),
+    );
+
+/** Queues the failed changes again and runs a cycle. Rejects if the queue cannot be written. */
+export const retryFailedChanges = () => async (dispatch) => {
+  await dispatch(requeueEntries(['failed']));
+  return dispatch(runSyncCycle());
+};
