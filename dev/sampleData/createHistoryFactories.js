@@ -1,8 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { toLocalDate } from '../../src/domain/dates';
 import { createComment } from './cafeContent';
-
-export const formatDate = (time) => lightFormat(time, 'yyyy-MM-dd');
 
 /** Returns factories for the records that a working day produces. `day` and `time` are Dates. */
 export function createHistoryFactories({ random, locations, staff }) {
@@ -21,7 +18,7 @@ export function createHistoryFactories({ random, locations, staff }) {
   }
 
   function createSession({ day, folder, itemStates, time }) {
-    const date = formatDate(day);
+    const date = toLocalDate(day);
     const updatedAt = time.toISOString();
     return {
       type: 'session',
@@ -38,7 +35,7 @@ export function createHistoryFactories({ random, locations, staff }) {
     return {
       id: random.createUuid(),
       updatedAt: time.toISOString(),
-      date: formatDate(time),
+      date: toLocalDate(time),
       staffId: staffMember.id,
       staffName: staffMember.name,
     };

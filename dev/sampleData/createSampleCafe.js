@@ -10,8 +10,9 @@ import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { subMonths } from 'date-fns/subMonths';
 
+import { toLocalDate } from '../../src/domain/dates';
 import { createNoteText } from './cafeContent';
-import { createHistoryFactories, formatDate } from './createHistoryFactories';
+import { createHistoryFactories } from './createHistoryFactories';
 import { createRandom } from './createRandom';
 import { createSetupRecords } from './createSetupRecords';
 
@@ -121,7 +122,7 @@ export function createSampleCafe({ now = new Date(), itemCount = 10, monthCount 
   const { locations, items, staff, settings, closedDate } = createSetupRecords({
     random,
     itemCount,
-    closedDate: formatDate(previousWednesday(subDays(now, 3))),
+    closedDate: toLocalDate(previousWednesday(subDays(now, 3))),
     updatedAt: firstDay.toISOString(),
   });
   const context = {
@@ -131,7 +132,7 @@ export function createSampleCafe({ now = new Date(), itemCount = 10, monthCount 
     getItems: (folder) => items.filter((item) => item.folder === folder && item.active),
   };
   const openDays = eachDayOfInterval({ start: firstDay, end: subDays(now, 1) }).filter(
-    (day) => !isSunday(day) && formatDate(day) !== closedDate.date,
+    (day) => !isSunday(day) && toLocalDate(day) !== closedDate.date,
   );
 
   return [
