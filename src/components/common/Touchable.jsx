@@ -1,9 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of everything tappable. `pressedStyle` replaces the default press feedback. */
+/**
+ * The base of everything tappable. `pressedStyle` replaces the default press feedback.
+ * `onPress` gets no event, and its result is not awaited.
+ */
 export function Touchable({
   role = 'button',
   isDisabled = false,
+  onPress,
   style,
   pressedStyle = styles.pressed,
   ...pressableProps
@@ -12,6 +16,9 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />
