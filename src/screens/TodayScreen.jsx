@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FolderSegment } from '../components/checklist/FolderSegment';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { Page } from '../components/common/Screen';
+import { SideColumn } from '../components/common/SideColumn';
 import { TabHeader } from '../components/common/TabHeader';
 import { SyncBadge } from '../components/sync/SyncBadge';
 import { SyncOffBanner } from '../components/sync/SyncOffBanner';
@@ -96,12 +97,12 @@ function TabletLayout({ today }) {
             </>
           }
         />
-        <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+        <SideColumn>
           <TodayProgress folder={folder} />
           {hasItems && <RegisterPrompt folder={folder} />}
           <TodayNotes />
           <SyncOffBanner />
-        </ScrollView>
+        </SideColumn>
       </View>
     </>
   );
@@ -114,11 +115,4 @@ const styles = StyleSheet.create({
   banner: { paddingTop: SPACE.sm },
   segment: { width: SIDE_CONTENT_WIDTH, marginLeft: SPACE.sm },
   columns: { flex: 1, flexDirection: 'row' },
-  side: { flexGrow: 0, width: SIZE.sideColumnWidth },
-  sideContent: {
-    gap: SPACE.md,
-    paddingTop: SPACE.xs,
-    paddingRight: SPACE.lg,
-    paddingBottom: SPACE.lg,
-  },
 });

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { STATUS_TONES } from '../../constants/colors';
+import { SPACE } from '../../constants/layout';
+import { STATUS_LABELS } from '../../domain/labels';
+import { useItemDetails } from '../../hooks/useItemDetails';
+import { getItemAccessibilityLabel } from '../checklist/ItemSummary';
+import { StatusMark } from '../checklist/StatusMark';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+export function BoardCard({ snapshotItem }) {
+  const { itemId, title, status, comment } = snapshotItem;
+  const details = useItemDetails(snapshotItem);
+  const tone = STATUS_TONES[status];
+  return (
+    <View
+      accessible
+      role="summary"
+      aria-label={getItemAccessibilityLabel({ title, status, details, comment })}
+      style={styles.fill}
+    >
+      <Card tone={status === 'unconfirmed' ? undefined : tone} style={styles.card}>
+        <View style={styles.status}>
+          <StatusMark key={itemId} status={status} />
+          <AppText variant="captionLabel" tone={tone} style={styles.statusLabel}>
+            {STATUS_LABELS[status]}
+          </AppText>
+        </View>
+        <View style={styles.text}>
+          <AppText variant="label">{title}</AppText>
+          {comment ? <AppText variant="smallBody">{comment}</AppText> : null}
+        </View>
+        {details ? (
+          <AppText variant="caption" tone="secondary">
+            {details}
+          </AppText>
+        ) : null}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  card: { flexGrow: 1, minHeight: 132, gap: SPACE.sm, padding: SPACE.md },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  statusLabel: { flexGrow: 1, flexBasis: 72 },
+  text: { flexGrow: 1, gap: SPACE.xs },
+});
