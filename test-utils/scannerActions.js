@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { advanceTime } from './renderApp';
+import { buildLocation, buildQrItem } from './factories';
+import { advanceTime, renderApp } from './renderApp';
 import { tapItem } from './userActions';
 
 const CAMERA_START_MS = 250;
@@ -30,4 +31,15 @@ export async function scanCodes(services, ...events) {
 
 export function waitForReturnToToday() {
   return advanceTime(CONFIRMATION_MS);
+}
+
+/** Opens the scanner of "Fridge" (KIT-01, in the Kitchen); "Gas valve" expects KIT-02. */
+export async function renderScanner({ qrValue = 'KIT-01', configureCamera } = {}) {
+  const location = buildLocation({ name: 'Kitchen' });
+  const item = buildQrItem({ title: 'Fridge', qrValue, locationId: location.id });
+  const otherItem = buildQrItem({ title: 'Gas valve', qrValue: 'KIT-02', order: 1 });
+  const services = await renderApp({ records: [location, item, otherItem] });
+  configureCamera?.(services.camera);
+  await openScanner('Fridge');
+  return services;
 }
