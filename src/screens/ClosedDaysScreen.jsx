@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { Card } from '../components/common/Card';
+import { Chip } from '../components/common/Chip';
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { IconButton } from '../components/common/IconButton';
+import { ListRow } from '../components/common/ListRow';
+import { MessagePanel } from '../components/common/MessagePanel';
+import { RowGroup } from '../components/common/RowGroup';
+import { Screen } from '../components/common/Screen';
+import { Section } from '../components/common/Section';
+import { ClosedDateSheet } from '../components/settings/ClosedDateSheet';
+import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
+import { SPACE } from '../constants/layout';
+import { formatClosedDate } from '../domain/closedDayEditing';
+import { useClosedDaysScreen } from '../hooks/useClosedDaysScreen';
+
+export function ClosedDaysScreen() {
+  const { sheet, removal, weekdays, upcomingDates, pastDates, toggleWeekday, removeDate } =
+    useClosedDaysScreen();
+  return (
+    <Screen
+      title="Closed days"
+      maxWidth={useColumnsMaxWidth()}
+      footer={<Button label="Add date" icon="add" onPress={() => sheet.open()} />}
+    >
+      <Columns>
+        <Section title="Closed every week">
+          <Card>
+            <View style={styles.weekdays}>
+              {weekdays.map(({ weekday, name, isClosed }) => (
+                <Chip
+                  key={weekday}
+                  role="checkbox"
+                  label={name}
+                  isSelected={isClosed}
+                  onPress={() => toggleWeekday(weekday)}
+                />
+              ))}
+            </View>
+            <AppText variant="caption" tone="tertiary">
+              The calendar shades closed days and expects no record. Checking still works.
+            </AppText>
+          </Card>
+        </Section>
+        <>
+          <Section title="Upcoming dates">
+            {upcomingDates.length > 0 ? (
+              <ClosedDateRows closedDates={upcomingDates} tone="accent" onRemove={removeDate} />
+            ) : (
+              <MessagePanel
+                icon="calendar-outline"
+                title="No upcoming dates"
+                message="Add holidays and other one-off closures."
+              />
+            )}
+          </Section>
+          {pastDates.length > 0 && (
+            <Section title="Past dates">
+              <ClosedDateRows closedDates={pastDates} tone="neutral" onRemove={removeDate} />
+            </Section>
+          )}
+        </>
+      </Columns>
+      {sheet.phase !== 'closed' && <ClosedDateSheet sheet={sheet} />}
+      <ConfirmSheet confirmation={removal} />
+    </Screen>
+  );
+}
+
+function ClosedDateRows({ closedDates, tone, onRemove }) {
+  return (
+    <RowGroup>
+      {closedDates.map((closedDate) => (
+        <ListRow
+          key={closedDate.id}
+          icon="bed-outline"
+          tone={tone}
+          title={formatClosedDate(closedDate.date)}
+          subtitle={closedDate.label}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              label={`Remove ${formatClosedDate(closedDate.date)}`}
+              onPress={() => onRemove(closedDate)}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+});

@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import { FolderSegment } from '../components/checklist/FolderSegment';
+import { Button } from '../components/common/Button';
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { DiscardSheet } from '../components/common/DiscardSheet';
+import { IconButton } from '../components/common/IconButton';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { SegmentedControl } from '../components/common/SegmentedControl';
+import { TextField } from '../components/common/TextField';
+import { LocationPicker } from '../components/items/LocationPicker';
+import { QrValueCard } from '../components/items/QrValueCard';
+import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
+import { FormGroup } from '../components/settings/FormGroup';
+import { getFieldProps } from '../components/settings/getFieldProps';
+import { SPACE } from '../constants/layout';
+import { MAX_LENGTH } from '../domain/limits';
+import { useItemEditor } from '../hooks/useItemEditor';
+
+const KIND_OPTIONS = [
+  { value: 'tap', label: 'Tap', icon: 'hand-left-outline' },
+  { value: 'qr', label: 'QR code', icon: 'qr-code-outline' },
+];
+
+const KIND_CAPTIONS = {
+  tap: 'Staff tap the item when it is done.',
+  qr: 'Staff scan a label where the job is done.',
+};
+
+export function ItemEditorScreen({ route }) {
+  const { form, item, titleInputRef, qrValueInputRef, ...editor } = useItemEditor(route.params);
+  const { values, touched, errors, setFieldValue } = form;
+
+  const footer = (
+    <View style={styles.footer}>
+      {!item && (
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          onPress={editor.saveAndAddAnother}
+          style={styles.footerButton}
+        />
+      )}
+      <Button label="Save" onPress={editor.saveAndLeave} style={styles.footerButton} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={item ? 'Edit item' : 'New item'}
+      maxWidth={useColumnsMaxWidth()}
+      headerAction={
+        item && <IconButton icon="trash-outline" label="Delete item" onPress={editor.deleteItem} />
+      }
+      footer={footer}
+    >
+      <Columns>
+        <>
+          <TextField
+            ref={titleInputRef}
+            label="Title"
+            placeholder="What needs doing?"
+            lengthLimit={MAX_LENGTH.itemTitle}
+            returnKeyType="done"
+            {...getFieldProps(form, 'title')}
+          />
+          <FormGroup label="Folder" error={touched.folder ? errors.folder : undefined}>
+            <FolderSegment
+              folder={values.folder}
+              onChange={(folder) => setFieldValue('folder', folder)}
+            />
+          </FormGroup>
+          <LocationPicker
+            locationId={values.locationId}
+            onChange={(locationId) => setFieldValue('locationId', locationId)}
+          />
+        </>
+        <>
+          <FormGroup label="Confirmed by" caption={KIND_CAPTIONS[values.kind]}>
+            <SegmentedControl
+              label="Confirmed by"
+              options={KIND_OPTIONS}
+              value={values.kind}
+              onChange={(kind) => setFieldValue('kind', kind)}
+            />
+          </FormGroup>
+          <QrValueCard
+            form={form}
+            item={item}
+            inputRef={qrValueInputRef}
+            isSaved={editor.isSaved}
+            onShowLabel={editor.saveAndShowLabel}
+          />
+          {editor.willResetCheck && (
+            <Notice
+              title="This item will need checking again"
+              message="Saving returns it to Unconfirmed on today’s list."
+            />
+          )}
+        </>
+      </Columns>
+      <ConfirmSheet confirmation={editor.deletion} />
+      <DiscardSheet guard={editor.guard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  footerButton: { flexGrow: 1, maxWidth: '100%' },
+});
