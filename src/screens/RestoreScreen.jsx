@@ -1,0 +1,54 @@
+import { BackupFileButton, BackupFileForm } from '../components/backup/BackupFileForm';
+import { BackupLayout } from '../components/backup/BackupLayout';
+import { FactList } from '../components/backup/FactList';
+import { RestoreResult } from '../components/backup/RestoreResult';
+import { Button } from '../components/common/Button';
+import { useRestore } from '../hooks/useRestore';
+
+const INTRODUCTION = {
+  icon: 'refresh-outline',
+  title: 'Restore from a backup',
+  message: 'You need the file, which ends in .flipsign, and its passphrase.',
+};
+
+const FACTS = [
+  {
+    icon: 'add-circle-outline',
+    title: 'Adds what is missing',
+    subtitle: 'That includes anything deleted since the backup',
+  },
+  {
+    icon: 'lock-closed-outline',
+    title: 'Never overwrites',
+    subtitle: 'Records that are already here stay as they are',
+  },
+  {
+    icon: 'key-outline',
+    title: 'Keeps your PIN and sync key',
+    subtitle: 'Neither is part of a backup',
+  },
+];
+
+export function RestoreScreen({ navigation }) {
+  const { fileForm, counts } = useRestore();
+  return (
+    <BackupLayout
+      title="Restore"
+      failure={fileForm.failure}
+      explanation={<FactList title="What a restore does" facts={FACTS} />}
+      action={
+        counts ? (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        ) : (
+          <BackupFileButton fileForm={fileForm} submitLabel="Restore backup" />
+        )
+      }
+    >
+      {counts ? (
+        <RestoreResult counts={counts} />
+      ) : (
+        <BackupFileForm fileForm={fileForm} introduction={INTRODUCTION} progressTitle="Restoring" />
+      )}
+    </BackupLayout>
+  );
+}
