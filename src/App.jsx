@@ -2,12 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { UnsavedChangesNotice } from './components/app/UnsavedChangesNotice';
 import { ToastHost } from './components/common/ToastHost';
 import { SyncRunner } from './components/sync/SyncRunner';
-import { SPACE } from './constants/layout';
 import { useAppStart } from './hooks/useAppStart';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -29,7 +28,6 @@ export default function App({ services }) {
 
 function AppContent({ services }) {
   const { isSettled, store, error, retry } = useAppStart(services);
-  const { top } = useSafeAreaInsets();
 
   if (!isSettled) return null;
   if (error) {
@@ -48,7 +46,7 @@ function AppContent({ services }) {
         <UnsavedChangesNotice />
         <RootNavigator />
         <SyncRunner />
-        <ToastHost topOffset={top + SPACE.sm} />
+        <ToastHost />
       </ErrorBoundary>
     </Provider>
   );

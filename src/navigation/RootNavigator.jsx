@@ -11,6 +11,7 @@ import { MissingPinScreen } from '../screens/MissingPinScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PinSetupScreen } from '../screens/PinSetupScreen';
 import { RegisterCompletionScreen } from '../screens/RegisterCompletionScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { ChildTabs, ParentTabs } from './RoleTabs';
 import { backupRoutes } from './routes/backupRoutes';
@@ -20,6 +21,13 @@ import { settingsRoutes } from './routes/settingsRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 
 const Stack = createNativeStackNavigator();
+
+// Today stays attached and laid out under the scanner, so it returns exactly as it was left.
+const OVERLAY_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: 200,
+};
 
 const FEATURE_ROUTES = [checklistRoutes, settingsRoutes, historyRoutes, syncRoutes, backupRoutes];
 
@@ -54,6 +62,7 @@ function renderScreens(role, hasPin, lockSettings) {
   return (
     <>
       <Stack.Screen name="Tabs" component={ParentTabs} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} options={OVERLAY_OPTIONS} />
       <Stack.Screen
         name="RegisterCompletion"
         component={RegisterCompletionScreen}

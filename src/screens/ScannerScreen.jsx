@@ -4,6 +4,7 @@ import { Card } from '../components/common/Card';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { MessagePanel } from '../components/common/MessagePanel';
 import { Screen } from '../components/common/Screen';
+import { ToastHost } from '../components/common/ToastHost';
 import { CameraProblemPanel } from '../components/scanner/CameraProblemPanel';
 import { CameraStage } from '../components/scanner/CameraStage';
 import { ManualEntryCard } from '../components/scanner/ManualEntryCard';
@@ -70,27 +71,31 @@ function CameraView({ scanner }) {
 function ManualView({ scanner }) {
   const { item, camera, isTyping } = scanner;
   return (
-    <Screen title={TITLE}>
-      <Card>
-        <ScanTarget title={item.title} locationName={scanner.locationName} />
-      </Card>
-      {!isTyping && <CameraProblemPanel camera={camera} />}
-      <ManualEntryCard
-        entry={scanner.manualEntry}
-        label={isTyping ? 'Type the code' : 'Or type the code'}
-        isAsciiOnly={isAsciiText(item.qrValue)}
-        shouldFocus={isTyping}
-      />
-      {isTyping && (
-        <Button
-          label="Scan instead"
-          icon="scan-outline"
-          variant="secondary"
-          onPress={() => scanner.setIsTyping(false)}
+    <>
+      <Screen title={TITLE}>
+        <Card>
+          <ScanTarget title={item.title} locationName={scanner.locationName} />
+        </Card>
+        {!isTyping && <CameraProblemPanel camera={camera} />}
+        <ManualEntryCard
+          entry={scanner.manualEntry}
+          label={isTyping ? 'Type the code' : 'Or type the code'}
+          isAsciiOnly={isAsciiText(item.qrValue)}
+          shouldFocus={isTyping}
         />
-      )}
-      <Button label="Label missing?" variant="text" onPress={scanner.reportMissingLabel} />
-    </Screen>
+        {isTyping && (
+          <Button
+            label="Scan instead"
+            icon="scan-outline"
+            variant="secondary"
+            onPress={() => scanner.setIsTyping(false)}
+          />
+        )}
+        <Button label="Label missing?" variant="text" onPress={scanner.reportMissingLabel} />
+      </Screen>
+      {/* On iOS the app's own toasts are drawn below this modal screen. */}
+      <ToastHost />
+    </>
   );
 }
 

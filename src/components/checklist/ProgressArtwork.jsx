@@ -50,5 +50,5 @@ export const ProgressArtwork = memo(function ProgressArtwork({ folder }) {
 });
 
 const styles = StyleSheet.create({
-  scene: { position: 'absolute', right: 0, bottom: 0 },
+  scene: { position: 'absolute', right: -6, bottom: 0 },
 });

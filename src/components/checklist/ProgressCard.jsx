@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   progress: { minHeight: 108, padding: SPACE.lg, paddingTop: SPACE.md, justifyContent: 'center' },
   text: { color: white },
   total: { color: FIXED_COLORS.moon },
-  description: { marginRight: 72, marginBottom: SPACE.md },
+  description: { marginRight: 60, marginBottom: SPACE.md },
   registration: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,7 @@ export function MessagePanel({ icon, tone = 'accent', title, message, children }
           </AppText>
         ) : null}
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </Card>
   );
 }
@@ -27,5 +27,6 @@ export function MessagePanel({ icon, tone = 'accent', title, message, children }
 const styles = StyleSheet.create({
   panel: { paddingTop: SPACE.xl },
   summary: { alignItems: 'center', gap: SPACE.xs, paddingBottom: SPACE.sm },
+  actions: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: SPACE.md },
   title: { marginTop: SPACE.sm },
 });

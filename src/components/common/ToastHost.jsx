@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SHADOW, SIZE, SPACE } from '../../constants/layout';
 import { Notice } from './Notice';
@@ -11,9 +12,13 @@ const TOAST_CONFIG = {
   ),
 };
 
-/** Draws the toasts of `showToast` at `topOffset` in its parent. The last host mounted gets them. */
+/**
+ * Draws the toasts of `showToast` below the status bar, or at `topOffset` in its parent.
+ * The last host mounted gets them.
+ */
 export function ToastHost({ topOffset }) {
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset} />;
+  const { top } = useSafeAreaInsets();
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset ?? top + SPACE.sm} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { SIZE } from '../../constants/layout';
 import { useItemDetails } from '../../hooks/useItemDetails';
 import { useTheme } from '../../hooks/useTheme';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectItemState } from '../../redux/selectors/checklistSelectors';
 import { selectLocationName } from '../../redux/selectors/recordSelectors';
 import { getItemAccessibilityLabel, ItemSummary } from '../checklist/ItemSummary';
 import { StatusMark } from '../checklist/StatusMark';
+import { Icon } from '../common/Icon';
 import { rowStyles } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { RowFrame } from '../common/RowGroup';
@@ -55,11 +58,18 @@ export const ChecklistRow = memo(function ChecklistRow({
         {/* The key stops a recycled row from animating between two items' statuses. */}
         <StatusMark key={item.id} status={status} />
         <ItemSummary {...summary} />
-        {needsScan && <Pill label="Scan" icon="scan-outline" tone="accent" />}
+        {needsScan && <ScanCue />}
       </Touchable>
     </RowFrame>
   );
 });
+
+function ScanCue() {
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  if (isNarrow || hasLargeText)
+    return <Icon name="scan-outline" tone="accent" size={SIZE.iconLarge} />;
+  return <Pill label="Scan" icon="scan-outline" tone="accent" />;
+}
 
 const styles = StyleSheet.create({
   highlight: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },

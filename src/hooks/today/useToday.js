@@ -36,11 +36,13 @@ export function useToday() {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  // The notes follow the last row, whose offset is not known until the list has reached it.
-  function scrollToNotes() {
-    const lastIndex = filters.visibleItems.length - 1;
-    if (lastIndex < 0) listRef.current.scrollToEnd({ animated: true });
-    else listRef.current.scrollToIndex({ index: lastIndex, animated: true });
+  // The notes follow the last row, whose offset is an estimate until the list has reached it.
+  async function scrollToNotes() {
+    await listRef.current.scrollToIndex({ index: filters.visibleItems.length - 1, animated: true });
+    const list = listRef.current;
+    if (list === null) return;
+    const offset = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+    list.scrollToOffset({ offset, animated: true });
   }
 
   return {
