@@ -13,10 +13,10 @@ function getPreviewItems(items) {
 }
 
 function createChecklistRows(checklist, isExpanded) {
-  const { id, items } = checklist;
+  const { id, dotState, items } = checklist;
   const visibleItems = isExpanded ? items : getPreviewItems(items);
   const rows = [
-    { type: 'checklist', key: id, checklist },
+    { type: dotState === 'registered' ? 'registration' : 'session', key: id, checklist },
     ...visibleItems.map((item) => ({ type: 'item', key: `${id}:${item.itemId}`, item })),
   ];
   if (visibleItems.length < items.length) {

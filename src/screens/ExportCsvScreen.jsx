@@ -20,18 +20,19 @@ export function ExportCsvScreen() {
     );
   }
 
-  const footer = isExporting ? (
+  const footer = (
     <>
-      <ExportProgress fraction={csvExport.progressFraction} />
-      <Button label="Cancel" variant="secondary" onPress={csvExport.cancelExport} />
+      {isExporting && (
+        <ExportProgress fraction={csvExport.progressFraction} onCancel={csvExport.cancelExport} />
+      )}
+      <Button
+        label="Export and share"
+        icon="share-outline"
+        isBusy={isExporting}
+        isDisabled={!range?.registrationCount}
+        onPress={csvExport.startExport}
+      />
     </>
-  ) : (
-    <Button
-      label="Export and share"
-      icon="share-outline"
-      isDisabled={!range?.registrationCount}
-      onPress={csvExport.startExport}
-    />
   );
 
   return (

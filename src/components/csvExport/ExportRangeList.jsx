@@ -1,10 +1,15 @@
 import { SIZE } from '../../constants/layout';
 import { formatCount, joinDetails } from '../../domain/text';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 
+/** In the order of `getExportRanges`. */
+const RANGE_ICONS = ['today-outline', 'calendar-outline', 'albums-outline'];
+
 export function ExportRangeList({ ranges, selectedRange, isDisabled, onSelectIndex }) {
+  const { isNarrow, hasLargeText } = useWindowLayout();
   return (
     <RowGroup role="radiogroup" aria-label="Period">
       {ranges.map((range, index) => {
@@ -16,6 +21,8 @@ export function ExportRangeList({ ranges, selectedRange, isDisabled, onSelectInd
             role="radio"
             aria-checked={isSelected}
             isDisabled={isDisabled}
+            icon={isNarrow || hasLargeText ? undefined : RANGE_ICONS[index]}
+            tone={isSelected ? 'accent' : 'neutral'}
             title={title}
             subtitle={joinDetails(periodLabel, formatCount(registrationCount, 'registration'))}
             onPress={() => onSelectIndex(index)}

@@ -6,10 +6,14 @@ import { RowFrame } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { NoteCard } from '../notes/NoteCard';
 import { ChecklistRow } from './ChecklistRow';
+import { RegistrationHeader } from './RegistrationHeader';
 
 /** Renders an element of `createDayRows`. `onExpand` receives the id of a checklist. */
 export function DayRow({ row, onExpand }) {
   const { type, checklist, isLast } = row;
+  if (type === 'registration') {
+    return <RegistrationHeader checklist={checklist} />;
+  }
   if (type === 'notesHeading') return <Section title="Handover notes" style={styles.noteRow} />;
   if (type === 'note') {
     return (
@@ -20,8 +24,8 @@ export function DayRow({ row, onExpand }) {
   }
   return (
     <View style={isLast && styles.lastChecklistRow}>
-      <RowFrame isFirst={type === 'checklist'} isLast={isLast}>
-        {type === 'checklist' && <ChecklistRow checklist={checklist} />}
+      <RowFrame isFirst={type === 'session'} isLast={isLast}>
+        {type === 'session' && <ChecklistRow checklist={checklist} />}
         {type === 'item' && <SnapshotRow snapshotItem={row.item} />}
         {type === 'expandButton' && (
           <Button

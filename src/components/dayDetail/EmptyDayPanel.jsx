@@ -26,7 +26,7 @@ function getPanelProps({ date, today, closedDay }) {
   return {
     icon: 'calendar-clear-outline',
     title: 'Nothing recorded',
-    message: 'This device has no checks or notes for this day.',
+    message: 'No checks or notes for this day.',
   };
 }
 
