@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatLongDate } from '../src/domain/dates';
-import { openTab, pressButton } from './userActions';
+import { openTab, press, pressButton, typeText } from './userActions';
 
 const createDayPattern = (date) => new RegExp(`^${formatLongDate(date)}(,|$)`);
 
@@ -13,4 +13,12 @@ export function getDayCell(date) {
 export async function openDay(date) {
   await openTab('Calendar');
   await pressButton(createDayPattern(date));
+}
+
+/** On Today, saves a handover note by "A. Staff". */
+export async function addNote(text) {
+  await pressButton('Add note');
+  await typeText('Note', text);
+  await press('radio', 'A. Staff');
+  await pressButton('Save note');
 }

@@ -1,0 +1,140 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { shiftDate } from '../../src/domain/dates';
+import {
+  buildCompletionRecord,
+  buildInstant,
+  buildSnapshotItem,
+  TODAY,
+} from '../../test-utils/factories';
+import { advanceTime, renderApp } from '../../test-utils/renderApp';
+import { openSettings, press, pressButton } from '../../test-utils/userActions';
+
+const EXPORT_BUTTON = 'Export and share';
+const EXPORT_DURATION_MS = 100;
+
+const buildDailyRecords = (dayCount) =>
+  Array.from({ length: dayCount }, (_, index) =>
+    buildCompletionRecord({ date: shiftDate(TODAY, index + 1 - dayCount) }),
+  );
+
+const readText = (file) => Buffer.from(file.bytes).toString('utf8');
+
+function readColumn(file, columnIndex) {
+  const rows = readText(file).split('\r\n').slice(1, -1);
+  return rows.map((row) => JSON.parse(row.split(',')[columnIndex]));
+}
+
+async function openExport(records, rangeTitle = 'This month') {
+  const services = await renderApp({ records });
+  await openSettings('Export CSV');
+  await press('radio', new RegExp(`^${rangeTitle},`));
+  return services;
+}
+
+/** `pressButton` would wait for the export to end, and so for fake timers that nothing advances. */
+function startExport() {
+  return userEvent.press(screen.getByRole('button', { name: EXPORT_BUTTON }));
+}
+
+async function runExport() {
+  await startExport();
+  await advanceTime(EXPORT_DURATION_MS);
+}
+
+test('shares UTF-8 with a byte order mark, the columns in order and one row an item', async () => {
+  const items = [
+    buildSnapshotItem({ title: '冷蔵庫', location: 'Kitchen', comment: 'Says "4", fine' }),
+    buildSnapshotItem({ title: 'Lights' }),
+  ];
+  const { sharing } = await openExport([buildCompletionRecord({ items })]);
+
+  await runExport();
+
+  const [file] = sharing.sharedFiles;
+  const recordCells = '"2027-01-12","Opening","2027-01-12T08:10:00-05:00","A. Staff"';
+  expect(file).toMatchObject({ name: 'flipsign-history-2027-01.csv', mimeType: 'text/csv' });
+  expect(readText(file).split('\r\n')).toEqual([
+    '\uFEFFdate,folder,completedAt,staff,item,location,status,comment',
+    `${recordCells},"冷蔵庫","Kitchen","Done","Says ""4"", fine"`,
+    `${recordCells},"Lights",,"Done",`,
+    '',
+  ]);
+});
+
+test.each([
+  ['This month', ['2027-01-01']],
+  ['Last month', ['2026-12-01', '2026-12-31']],
+  ['Everything', ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01']],
+])('exports the dates of "%s"', async (rangeTitle, expectedDates) => {
+  const dates = ['2027-01-01', '2026-12-31', '2026-12-01', '2026-11-30'];
+  const records = dates.map((date) => buildCompletionRecord({ date }));
+  const { sharing } = await openExport(records, rangeTitle);
+
+  await runExport();
+
+  expect(readColumn(sharing.sharedFiles[0], 0)).toEqual(expectedDates);
+});
+
+test('orders the registrations of a day by time', async () => {
+  const { sharing } = await openExport([
+    buildCompletionRecord({ staffName: 'Second', completedAt: buildInstant('08:30') }),
+    buildCompletionRecord({ staffName: 'First', completedAt: buildInstant('07:00') }),
+  ]);
+
+  await runExport();
+
+  expect(readColumn(sharing.sharedFiles[0], 3)).toEqual(['First', 'Second']);
+});
+
+test('writes each record once across pages', async () => {
+  const records = buildDailyRecords(45);
+  const { sharing } = await openExport(records, 'Everything');
+
+  await runExport();
+
+  expect(readColumn(sharing.sharedFiles[0], 0)).toEqual(records.map(({ date }) => date));
+});
+
+test('shows progress between pages', async () => {
+  await openExport(buildDailyRecords(100), 'Everything');
+
+  await startExport();
+
+  const { props } = screen.getByRole('progressbar', { name: 'Preparing the file' });
+  expect(props['aria-valuenow']).toBeGreaterThan(0);
+  expect(props['aria-valuenow']).toBeLessThan(100);
+});
+
+test.each(['Cancel', 'Back'])('shares and keeps nothing after %s', async (buttonName) => {
+  const { files, sharing } = await openExport(buildDailyRecords(100), 'Everything');
+  await startExport();
+
+  await pressButton(buttonName);
+  await advanceTime(EXPORT_DURATION_MS);
+
+  expect(sharing.sharedFiles).toEqual([]);
+  expect(files.listUris()).toEqual([]);
+});
+
+test('reports a full disk and deletes the incomplete file', async () => {
+  const { files } = await openExport([buildCompletionRecord()]);
+  files.setFailingWrites(true);
+
+  await runExport();
+
+  expect(screen.getByText('Could not export')).toBeOnTheScreen();
+  expect(files.listUris()).toEqual([]);
+});
+
+test('says that an empty range has nothing to export', async () => {
+  await openExport([buildCompletionRecord()], 'Last month');
+
+  expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: EXPORT_BUTTON })).toBeDisabled();
+});
+
+test('says that the file cannot be restored', async () => {
+  await openExport([]);
+
+  expect(screen.getByText(/cannot be restored/)).toBeOnTheScreen();
+});
