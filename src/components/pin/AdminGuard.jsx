@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { IsCoveredByGateContext, useAdminAccess } from '../../hooks/useAdminAccess';
@@ -7,12 +7,14 @@ import { Page, Screen } from '../common/Screen';
 import { PinGate } from './PinGate';
 
 /**
- * Covers a Settings screen with the PIN gate while Settings is locked. The screen stays mounted, so
- * an unsaved edit survives the idle lock.
+ * Covers a Settings screen with the PIN gate while Settings is locked. The screen mounts at the
+ * first unlock and then stays mounted, so an unsaved edit survives the idle lock.
  */
 export function AdminGuard({ isTab = false, children }) {
   const { isUnlocked, recordActivity } = useAdminAccess();
   const isGateShown = useIsFocused() && !isUnlocked;
+  const [wasUnlocked, setWasUnlocked] = useState(isUnlocked);
+  if (isUnlocked && !wasUnlocked) setWasUnlocked(true);
 
   useEffect(() => {
     if (isGateShown) Keyboard.dismiss();
@@ -29,7 +31,9 @@ export function AdminGuard({ isTab = false, children }) {
         onStartShouldSetResponderCapture={observeTouch}
         style={isUnlocked ? styles.visible : styles.hidden}
       >
-        <IsCoveredByGateContext value={!isUnlocked}>{children}</IsCoveredByGateContext>
+        <IsCoveredByGateContext value={!isUnlocked}>
+          {wasUnlocked && children}
+        </IsCoveredByGateContext>
       </View>
       {isGateShown && (isTab ? <TabGate /> : <StackGate />)}
     </>
