@@ -51,7 +51,7 @@ test('points out a space at the end of a passphrase', async () => {
 
   await typeText('Passphrase', 'two words ');
 
-  expect(screen.getByText('The space at the start or end counts too.')).toBeOnTheScreen();
+  expect(screen.getByText('The space at the start or end counts too')).toBeOnTheScreen();
 });
 
 test('shows both passphrases with autocorrection still off', async () => {

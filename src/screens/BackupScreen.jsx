@@ -14,6 +14,11 @@ const ICON = 'shield-checkmark-outline';
 
 const FACTS = [
   {
+    icon: 'phone-portrait-outline',
+    title: 'What is on this device',
+    subtitle: 'Only the records this device has loaded',
+  },
+  {
     icon: 'list-outline',
     title: 'Your workplace',
     subtitle: 'Items, locations, staff and closed days',
@@ -22,11 +27,6 @@ const FACTS = [
     icon: 'calendar-outline',
     title: 'Your history',
     subtitle: 'Registrations, handover notes and checks in progress',
-  },
-  {
-    icon: 'phone-portrait-outline',
-    title: 'From this device only',
-    subtitle: 'A backup holds only the records this device has loaded',
   },
 ];
 
@@ -49,6 +49,7 @@ export function BackupScreen({ navigation }) {
     <BackupLayout
       title="Backup"
       failure={failure}
+      isRunning={progress !== null}
       explanation={<FactList title="What a backup holds" facts={FACTS} />}
       action={
         backup ? (
@@ -71,7 +72,7 @@ function LastBackup({ lastBackupAt }) {
         icon={lastBackupAt ? ICON : 'shield-outline'}
         tone={lastBackupAt ? 'success' : 'accent'}
         title={lastBackupAt ? `Last made: ${formatRelativeTime(lastBackupAt)}` : 'None made yet'}
-        subtitle="A backup also resets a forgotten PIN"
+        subtitle="Backups reset a forgotten PIN"
       />
     </RowGroup>
   );

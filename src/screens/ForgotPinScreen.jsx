@@ -34,7 +34,7 @@ export function ForgotPinScreen() {
       <Screen>
         <NewPinPrompt
           title="Set a new PIN"
-          message="The backup was accepted. Your records stay as they are."
+          message="Your records stay as they are."
           onChosen={saveNewPin}
         />
       </Screen>
@@ -45,7 +45,7 @@ export function ForgotPinScreen() {
     ? {
         icon: 'key-outline',
         title: 'Reset it with a backup',
-        message: `Choose a backup made on this device and enter its passphrase. Nothing is restored. Last made: ${formatRelativeTime(lastBackupAt)}.`,
+        message: `Choose a backup made on this device and enter its passphrase. Nothing is restored.\nLast made: ${formatRelativeTime(lastBackupAt)}`,
       }
     : {
         icon: 'key-outline',
@@ -59,6 +59,7 @@ export function ForgotPinScreen() {
     <BackupLayout
       title="Forgot PIN?"
       failure={fileForm.failure}
+      isRunning={fileForm.progress !== null}
       explanation={<FactList title="Without a backup" facts={CHOICES} />}
       action={<BackupFileButton fileForm={fileForm} submitLabel="Continue" />}
     >

@@ -8,14 +8,14 @@ import { useRestore } from '../hooks/useRestore';
 const INTRODUCTION = {
   icon: 'refresh-outline',
   title: 'Restore from a backup',
-  message: 'You need the file, which ends in .flipsign, and its passphrase.',
+  message: 'You need the backup file and its passphrase.',
 };
 
 const FACTS = [
   {
     icon: 'add-circle-outline',
     title: 'Adds what is missing',
-    subtitle: 'That includes anything deleted since the backup',
+    subtitle: 'Including anything deleted since',
   },
   {
     icon: 'lock-closed-outline',
@@ -24,8 +24,8 @@ const FACTS = [
   },
   {
     icon: 'key-outline',
-    title: 'Keeps your PIN and sync key',
-    subtitle: 'Neither is part of a backup',
+    title: 'Keeps your PIN',
+    subtitle: 'The PIN and sync key are not in a backup',
   },
 ];
 
@@ -35,6 +35,7 @@ export function RestoreScreen({ navigation }) {
     <BackupLayout
       title="Restore"
       failure={fileForm.failure}
+      isRunning={fileForm.progress !== null}
       explanation={<FactList title="What a restore does" facts={FACTS} />}
       action={
         counts ? (

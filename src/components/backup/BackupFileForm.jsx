@@ -23,7 +23,7 @@ export function BackupFileForm({ fileForm, introduction, progressTitle }) {
         form={form}
         name="passphrase"
         label="Passphrase"
-        hint="The one chosen when this backup was made."
+        hint="The one chosen for this backup"
         isVisible={isVisible}
         onToggleVisibility={() => setIsVisible(!isVisible)}
       />

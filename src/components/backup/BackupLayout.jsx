@@ -9,15 +9,16 @@ const TWO_COLUMN_MAX_WIDTH = SIZE.columnMaxWidth + SIZE.sideColumnWidth + SPACE.
 
 /**
  * A screen with a task and its `explanation`, which a tablet shows side by side. `action` is the
- * main button, and `failure` is a `{ title, message }` shown above the task.
+ * main button, and `failure` is a `{ title, message }` shown above the task. The screen scrolls
+ * to the top to show a failure or the progress.
  */
-export function BackupLayout({ title, failure, action, explanation, children }) {
+export function BackupLayout({ title, failure, isRunning, action, explanation, children }) {
   const { isWide } = useWindowLayout();
   const scrollRef = useRef(null);
 
   useEffect(() => {
-    if (failure) scrollRef.current.scrollTo({ y: 0 });
-  }, [failure]);
+    if (failure || isRunning) scrollRef.current.scrollTo({ y: 0 });
+  }, [failure, isRunning]);
 
   return (
     <Screen

@@ -15,7 +15,7 @@ export function NewPassphraseForm({ form }) {
         form={form}
         name="passphrase"
         label="Passphrase"
-        hint={`${MIN_PASSPHRASE_LENGTH} characters or more. A few words work well.`}
+        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters`}
         isVisible={isVisible}
         onToggleVisibility={() => setIsVisible(!isVisible)}
         returnKeyType="next"
@@ -31,8 +31,8 @@ export function NewPassphraseForm({ form }) {
       />
       <Notice
         tone="warning"
-        title="It cannot be recovered"
-        message="Without the passphrase, nobody can open this backup. Write it down somewhere safe."
+        title="A lost passphrase cannot be recovered"
+        message="Nobody can open the backup without it, so write it down."
       />
     </Card>
   );

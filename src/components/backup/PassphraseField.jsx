@@ -4,7 +4,7 @@ import { hasOuterWhitespace } from '../../domain/passphrase';
 import { CodeField } from '../common/CodeField';
 import { IconButton } from '../common/IconButton';
 
-const OUTER_SPACE_HINT = 'The space at the start or end counts too.';
+const OUTER_SPACE_HINT = 'The space at the start or end counts too';
 
 /**
  * The field `name` of the formik `form`. It is a `CodeField`, so a keyboard rewrites no quote or

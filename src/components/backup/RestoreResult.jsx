@@ -13,7 +13,7 @@ export function RestoreResult({ counts: { addedCount, skippedCount } }) {
       title={hasAdded ? 'Backup restored' : 'Nothing to add'}
       message={
         hasAdded
-          ? 'Records that were already here were skipped and have not changed.'
+          ? 'Skipped records were already here and have not changed.'
           : 'Everything in this backup is already on this device.'
       }
     >

@@ -19,7 +19,7 @@ const STAGE_LABELS = {
 export function TaskProgress({ icon, title, progress: { stageNames, stageName, fraction } }) {
   const currentIndex = stageNames.indexOf(stageName);
   return (
-    <MessagePanel icon={icon} title={title} message="Keep Flipsign open until it has finished.">
+    <MessagePanel icon={icon} title={title} message="Keep Flipsign open.">
       <ProgressBar label={title} fraction={(currentIndex + fraction) / stageNames.length} />
       <View style={styles.stages}>
         {stageNames.map((name, index) => (

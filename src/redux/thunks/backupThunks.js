@@ -51,6 +51,7 @@ export const createBackup =
     const file = await services.files.createTemporaryFile(name);
     try {
       const writer = await openBackupWriter(services, { file, passphrase, metadata });
+      onProgress('encrypt', 0);
       await dispatch(appendAllRecords(writer, (fraction) => onProgress('encrypt', fraction)));
       const { key, byteCount } = await writer.finish();
       if (selectIsBehindGate(getState())) await addRecoveryKey(services, key);
