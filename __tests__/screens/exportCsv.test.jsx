@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { shiftDate } from '../../src/domain/dates';
 import {
   buildCompletionRecord,
@@ -31,13 +31,8 @@ async function openExport(records, rangeTitle = 'This month') {
   return services;
 }
 
-/** `pressButton` would wait for the export to end, and so for fake timers that nothing advances. */
-function startExport() {
-  return userEvent.press(screen.getByRole('button', { name: EXPORT_BUTTON }));
-}
-
 async function runExport() {
-  await startExport();
+  await pressButton(EXPORT_BUTTON);
   await advanceTime(EXPORT_DURATION_MS);
 }
 
@@ -98,7 +93,7 @@ test('writes each record once across pages', async () => {
 test('shows progress between pages', async () => {
   await openExport(buildDailyRecords(100), 'Everything');
 
-  await startExport();
+  await pressButton(EXPORT_BUTTON);
 
   const { props } = screen.getByRole('progressbar', { name: 'Preparing the file' });
   expect(props['aria-valuenow']).toBeGreaterThan(0);
@@ -107,7 +102,7 @@ test('shows progress between pages', async () => {
 
 test.each(['Cancel', 'Back'])('shares and keeps nothing after %s', async (buttonName) => {
   const { files, sharing } = await openExport(buildDailyRecords(100), 'Everything');
-  await startExport();
+  await pressButton(EXPORT_BUTTON);
 
   await pressButton(buttonName);
   await advanceTime(EXPORT_DURATION_MS);

@@ -7,7 +7,8 @@ import { Page } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
 import { DayDetail } from '../components/dayDetail/DayDetail';
 import { SPACE } from '../constants/layout';
-import { formatDayTitle } from '../domain/calendar';
+import { formatLongDate } from '../domain/dates';
+import { formatMonth, toMonth } from '../domain/months';
 import { useCalendar } from '../hooks/useCalendar';
 
 export function CalendarScreen() {
@@ -36,8 +37,10 @@ export function CalendarScreen() {
           <View style={styles.column}>
             <View style={styles.dayHeader}>
               <TabHeader
-                caption={selectedDate === today ? 'Today' : 'Selected day'}
-                title={formatDayTitle(selectedDate, today)}
+                caption={
+                  selectedDate === today ? 'Today' : formatMonth(toMonth(selectedDate), 'yyyy')
+                }
+                title={formatLongDate(selectedDate)}
               />
             </View>
             <DayDetail key={selectedDate} date={selectedDate} />

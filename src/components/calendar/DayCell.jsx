@@ -13,7 +13,7 @@ function getNumberTone({ isToday, isFuture, closedDay }) {
 }
 
 /** `day` is the result of `createCalendarDay`. */
-export function DayCell({ day, isSelected, isLoading, onPress }) {
+export function DayCell({ day, isSelected, isOutlined, isLoading, onPress }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -25,9 +25,9 @@ export function DayCell({ day, isSelected, isLoading, onPress }) {
       <View
         style={[
           styles.cell,
-          day.isToday && { backgroundColor: colors.accent.fill, borderColor: colors.accent.text },
+          day.isToday && { backgroundColor: colors.accent.fill, borderColor: colors.accent.border },
           day.closedDay && { backgroundColor: colors.inset },
-          isSelected && !day.isToday && { borderColor: colors.text.primary },
+          isOutlined && { borderColor: colors.accent.text },
         ]}
         testID={`day-${day.date}`}
       >

@@ -28,7 +28,7 @@ function createSwipeGesture({ showPreviousMonth, showNextMonth }) {
 
 /** `calendar` is the result of `useCalendar`. */
 export function MonthGrid({ calendar }) {
-  const { month, weeks, selectedDate, isLoading, openDay } = calendar;
+  const { today, month, weeks, selectedDate, isLoading, openDay } = calendar;
   const { isNarrow } = useWindowLayout();
 
   const renderDay = (day) =>
@@ -37,6 +37,7 @@ export function MonthGrid({ calendar }) {
         key={day.date}
         day={day}
         isSelected={day.date === selectedDate}
+        isOutlined={day.date === (selectedDate ?? today)}
         isLoading={isLoading}
         onPress={() => openDay(day.date)}
       />

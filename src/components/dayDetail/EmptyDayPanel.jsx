@@ -1,12 +1,11 @@
-import { joinDetails } from '../../domain/text';
 import { MessagePanel } from '../common/MessagePanel';
 
 function getPanelProps({ date, today, closedDay }) {
   if (closedDay) {
     return {
       icon: 'bed-outline',
-      title: joinDetails('Closed day', closedDay.label),
-      message: 'No opening or closing is expected.',
+      title: 'Closed day',
+      message: closedDay.label ?? 'No opening or closing is expected.',
     };
   }
   if (date > today) {

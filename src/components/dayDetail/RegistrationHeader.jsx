@@ -8,7 +8,7 @@ import { selectUses24HourClock } from '../../redux/slices/clockSlice';
 import { ProgressArtwork } from '../checklist/ProgressArtwork';
 import { AppText } from '../common/AppText';
 
-const ARTWORK_CLEARANCE = 88;
+const ARTWORK_CLEARANCE = 100;
 
 /** The top of a registered checklist's card. */
 export function RegistrationHeader({ checklist }) {
