@@ -2,6 +2,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { getRecordKey, isAppendOnly, isNewer } from '../../src/domain/records';
+import { findInvalidField } from '../../src/domain/recordSchemas';
 
 const MAX_RECORD_COUNT = 200;
 const MAX_REQUEST_BYTES = 5 * 1024 * 1024;
@@ -16,8 +17,6 @@ export function createErrorResponse(status, message, headers) {
 }
 
 const createTokenError = () => createErrorResponse(403, 'X-Parent-Token: missing or not valid.');
-
-const findRecordError = (record) => (record.type ? null : 'type: required');
 
 /** Returns `handleRequest(request)`, which keeps its state in `workspaces`, a Map by sync key. */
 export function createFakeServerRoutes(workspaces) {
@@ -102,8 +101,8 @@ export function createFakeServerRoutes(workspaces) {
 
     const rejections = [];
     records.forEach((record, index) => {
-      const message = findRecordError(record);
-      if (message) rejections.push({ index, message });
+      const fieldName = findInvalidField(record);
+      if (fieldName) rejections.push({ index, message: `${fieldName}: not valid` });
       else storeRecord(workspace, record, Boolean(parentToken));
     });
     const acknowledgedAt = createTimestamp();

@@ -4,7 +4,7 @@ import { SLICE_NAMES_BY_TYPE } from '../slices/recordSlices';
 import { selectSecrets } from '../slices/secretsSlice';
 import { selectRefusal } from '../slices/syncCheckpointSlice';
 import { selectHistoryCounts, selectSyncFailure } from '../slices/syncStatusSlice';
-import { selectEntry, selectStateEntries } from './recordSelectors';
+import { selectDevices, selectEntry, selectStateEntries } from './recordSelectors';
 
 export const selectSyncKey = (state) => selectSecrets(state).syncKey;
 
@@ -17,6 +17,11 @@ export function selectLoadedEntries(state) {
 export function selectOwnDeviceEntry(state) {
   return selectEntry(state, { type: 'device', id: selectDeviceId(state) });
 }
+
+/** Returns the devices in the order in which they were set up. */
+export const selectSortedDevices = createSelector([selectDevices], (devices) =>
+  [...devices].sort((first, second) => first.createdAt.localeCompare(second.createdAt)),
+);
 
 /** Returns 'off' (no key), 'refused', 'offline' or 'online'. */
 export function selectConnection(state) {

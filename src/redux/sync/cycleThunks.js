@@ -10,7 +10,7 @@ import { saveDeviceRecord, saveRole } from '../thunks/installationThunks';
 import { assertAccessCurrent, createAccess, isAccessCurrent } from './access';
 import { requeueEntries } from './queueThunks';
 import { runWithSyncLock } from './syncLock';
-import { pullRecords, pushRecords } from './transferThunks';
+import { detectRestore, pullRecords, pushRecords } from './transferThunks';
 
 const REFUSALS_BY_ERROR_KIND = { unauthorized: 'key', forbidden: 'token' };
 
@@ -44,20 +44,30 @@ const updateOwnDeviceRecord = () => async (dispatch, getState) => {
   }
 };
 
-/** Pulls and then pushes. The caller holds the sync lock. Rejects on the first failure. */
-export const exchangeRecords = (access, shouldDetectRestore) => async (dispatch, getState) => {
-  await dispatch(prepareCheckpoint(access));
+const pullAndPush = (access, shouldDetectRestore) => async (dispatch) => {
+  // This precedes the pull, which marks as synced the records of a push whose response was lost.
+  // The acknowledgement then covers those records, so a later restore that drops them is detected.
+  if (shouldDetectRestore && access.role === 'parent') {
+    await dispatch(detectRestore(access));
+  }
   await dispatch(pullRecords(access));
   await dispatch(updateOwnDeviceRecord());
-  try {
-    await dispatch(pushRecords(access, shouldDetectRestore));
-  } catch (error) {
-    if (error.kind !== 'conflict') throw error;
-    await dispatch(restartFromBeginning(access, selectCheckpoint(getState()).credentialsHash));
-    await dispatch(pullRecords(access));
-    await dispatch(pushRecords(access, false));
-  }
+  await dispatch(pushRecords(access));
 };
+
+/** The requests of one cycle. The caller holds the sync lock. Rejects on the first failure. */
+export const exchangeRecords =
+  (access, shouldDetectRestore = true) =>
+  async (dispatch, getState) => {
+    await dispatch(prepareCheckpoint(access));
+    try {
+      await dispatch(pullAndPush(access, shouldDetectRestore));
+    } catch (error) {
+      if (error.kind !== 'conflict') throw error;
+      await dispatch(restartFromBeginning(access, selectCheckpoint(getState()).credentialsHash));
+      await dispatch(pullAndPush(access, true));
+    }
+  };
 
 /** Stores the outcome of a cycle. `error` is `null` after a success. */
 const endCycle = (error) => (dispatch) => {
@@ -72,10 +82,10 @@ const endCycle = (error) => (dispatch) => {
 
 /**
  * Runs one cycle if the device has a key. Never rejects: resolves to the error that ended the
- * cycle, or to `null`. See `pushRecords` for `shouldDetectRestore`.
+ * cycle, or to `null`. Routine polls set `shouldDetectRestore: false`, which saves a request.
  */
 export const runSyncCycle =
-  ({ shouldDetectRestore = true } = {}) =>
+  ({ shouldDetectRestore } = {}) =>
   (dispatch, getState) =>
     dispatch(
       runWithSyncLock(async (signal) => {

@@ -6,7 +6,7 @@ import { selectMembership } from '../selectors/syncSelectors';
 import { roleChanged, selectDeviceId, selectRole } from '../slices/installationSlice';
 import { pinLockCleared } from '../slices/pinLockSlice';
 import { checkpointChanged, checkpointCleared } from '../slices/syncCheckpointSlice';
-import { firstDownloadStarted, syncEnded } from '../slices/syncStatusSlice';
+import { firstDownloadDismissed, firstDownloadStarted, syncEnded } from '../slices/syncStatusSlice';
 import { saveDeviceRecord, saveRole } from '../thunks/installationThunks';
 import { eraseRecords } from '../thunks/recordThunks';
 import { saveSecrets } from '../thunks/secretThunks';
@@ -46,7 +46,7 @@ const deleteWorkspace =
     const access = createAccess(getState());
     try {
       // Another parent's records may exist only on the server.
-      await dispatch(exchangeRecords(access, false));
+      await dispatch(exchangeRecords(access));
       await api.deleteWorkspace(access);
     } catch (error) {
       if (error.kind !== 'unauthorized') throw error;
@@ -109,8 +109,12 @@ export const joinAsChild = (syncKey) =>
       await dispatch(discardCopy());
     }
     dispatch(checkpointChanged({ refusal: null }));
+    // Started first, to cover the Board while it has no key.
     dispatch(firstDownloadStarted());
-    await dispatch(saveChildRole(syncKey));
+    await dispatch(saveChildRole(syncKey)).catch((error) => {
+      dispatch(firstDownloadDismissed());
+      throw error;
+    });
   });
 
 /** The oldest possible `updatedAt` lets the workspace's own `pin` record replace this one. */
@@ -140,9 +144,9 @@ export const joinAsParent = ({ syncKey, pin }) =>
 export const becomeChild = () =>
   createExclusiveThunk(async (dispatch, getState) => {
     const access = createAccess(getState());
-    await dispatch(exchangeRecords(access, true));
+    await dispatch(exchangeRecords(access));
     await dispatch(saveDeviceRecord('child'));
-    await dispatch(pushRecords(access, false));
+    await dispatch(pushRecords(access));
     await dispatch(saveChildRole(access.syncKey));
   });
 

@@ -60,15 +60,12 @@ const pushBatch = (access, records) => async (dispatch, getState) => {
   await dispatch(storePushedEntries(createPushedEntries(records, rejections)));
 };
 
-/**
- * Pushes until the queue is empty. With `shouldDetectRestore`, a parent whose queue is empty pushes
- * no records, because only a push reveals that the server was restored from an older dump.
- */
-export const pushRecords = (access, shouldDetectRestore) => async (dispatch) => {
+/** Pushes no records. The server answers 409 if it was restored from before the previous push. */
+export const detectRestore = (access) => pushBatch(access, []);
+
+/** Pushes until the queue is empty. */
+export const pushRecords = (access) => async (dispatch) => {
   let records = await dispatch(readPushBatch());
-  if (records.length === 0 && shouldDetectRestore && access.role === 'parent') {
-    await dispatch(sendRecords(access, []));
-  }
   while (records.length > 0) {
     await dispatch(pushBatch(access, records));
     records = await dispatch(readPushBatch());
