@@ -1,4 +1,4 @@
-import { useChildMenu } from '../../hooks/useChildMenu';
+import { useChildMenu } from '../../hooks/sync/useChildMenu';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';

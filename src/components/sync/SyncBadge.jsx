@@ -1,4 +1,4 @@
-import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { Pill } from '../common/Pill';
 
 export function SyncBadge() {

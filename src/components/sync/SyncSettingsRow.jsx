@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { ListRow } from '../common/ListRow';
 
 export function SyncSettingsRow() {

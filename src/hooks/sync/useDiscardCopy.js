@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
-import { selectIsSyncOn } from '../redux/selectors/syncSelectors';
-import { countLocalOnlyRecords } from '../redux/sync/queueThunks';
-import { useConfirmation } from './useConfirmation';
+import { selectIsSyncOn } from '../../redux/selectors/syncSelectors';
+import { countLocalOnlyRecords } from '../../redux/sync/queueThunks';
+import { useConfirmation } from '../useConfirmation';
 
 /**
  * Holds the state of one `DiscardCopySheet`. `ask({ title, confirmLabel })` resolves to whether the

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { leaveWorkspace } from '../redux/sync/membershipThunks';
-import { showWriteFailureToast } from '../services/toast';
+import { leaveWorkspace } from '../../redux/sync/membershipThunks';
+import { showWriteFailureToast } from '../../services/toast';
 import { useDiscardCopy } from './useDiscardCopy';
-import { useSheet } from './useSheet';
+import { useSheet } from '../useSheet';
 
 export function useChildMenu() {
   const dispatch = useDispatch();

@@ -3,7 +3,7 @@ import {
   selectConnection,
   selectFailedCount,
   selectPendingCount,
-} from '../redux/selectors/syncSelectors';
+} from '../../redux/selectors/syncSelectors';
 
 /** Returns the `{ label, icon, tone }` of the sync state, and whether sync is on. */
 export function useSyncSummary() {

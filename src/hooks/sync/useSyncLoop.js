@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
-import { selectMembership, selectPendingCount } from '../redux/selectors/syncSelectors';
-import { selectEditRevision, selectHistoryRevision } from '../redux/slices/storageSlice';
-import { selectSyncFailure } from '../redux/slices/syncStatusSlice';
-import { createSyncScheduler } from '../redux/sync/createSyncScheduler';
-import { runSyncCycle } from '../redux/sync/cycleThunks';
-import { countUnsyncedHistory } from '../redux/sync/queueThunks';
-import { showWriteFailureToast } from '../services/toast';
-import { useIsForeground } from './useIsForeground';
-import { useServices } from './useServices';
+import { selectMembership, selectPendingCount } from '../../redux/selectors/syncSelectors';
+import { selectEditRevision, selectHistoryRevision } from '../../redux/slices/storageSlice';
+import { selectSyncFailure } from '../../redux/slices/syncStatusSlice';
+import { createSyncScheduler } from '../../redux/sync/createSyncScheduler';
+import { runSyncCycle } from '../../redux/sync/cycleThunks';
+import { countUnsyncedHistory } from '../../redux/sync/queueThunks';
+import { showWriteFailureToast } from '../../services/toast';
+import { useIsForeground } from '../useIsForeground';
+import { useServices } from '../useServices';
 
 /** Runs cycles now, after edits, on changes of network and at the poll interval, until stopped. */
 function startSyncLoop(store, network) {
