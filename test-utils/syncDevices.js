@@ -2,16 +2,18 @@
 // device is `{ services, dispatch, getState, sync }`: a store without screens or timers.
 import { createFakeServer } from '../dev/fakes/createFakeServer';
 import { seedInstallation } from '../dev/seedInstallation';
+import { getRecordKey } from '../src/domain/records';
 import { openStore } from '../src/redux/openStore';
-import { selectSyncKey } from '../src/redux/selectors/syncSelectors';
+import { selectLoadedEntries, selectSyncKey } from '../src/redux/selectors/syncSelectors';
 import { runSyncCycle } from '../src/redux/sync/cycleThunks';
 import { joinAsChild, joinAsParent, turnOnSync } from '../src/redux/sync/membershipThunks';
+import { addNote } from '../src/redux/thunks/noteThunks';
 import { createTestServices } from './createTestServices';
-import { TEST_PIN } from './factories';
+import { buildStaff, TEST_PIN } from './factories';
 
 /** Returns the `services` of a fresh install whose `api` reaches `server`. */
-export async function createServicesFor(server, overrides) {
-  const services = await createTestServices(overrides);
+export async function createServicesFor(server) {
+  const services = await createTestServices();
   return { ...services, api: server.createApi(services.network) };
 }
 
@@ -30,8 +32,8 @@ async function finishSetup(device) {
 }
 
 /** Returns a parent that holds `records` and has sync off. */
-export async function createLocalParent(server, records = [], overrides) {
-  const services = await createServicesFor(server, overrides);
+export async function createLocalParent(server, records = []) {
+  const services = await createServicesFor(server);
   await seedInstallation(services, { role: 'parent', pin: TEST_PIN, records });
   return openDevice(services);
 }
@@ -56,4 +58,44 @@ export async function addParent({ server, syncKey }) {
   const parent = await openDevice(await createServicesFor(server));
   await parent.dispatch(joinAsParent({ syncKey, pin: TEST_PIN }));
   return finishSetup(parent);
+}
+
+/** Simulates a kill and a new start. State that was not written yet is lost with its timer. */
+export function restartDevice({ services }) {
+  jest.clearAllTimers();
+  services.disk.clearFaults();
+  return openDevice(services);
+}
+
+/** Resolves to the note. */
+export async function writeNote(device, text) {
+  const [entry] = await device.dispatch(addNote({ staffMember: buildStaff(), text }));
+  return entry.record;
+}
+
+/** Resolves to the entries in all three stores of `device`. */
+export function readEntries(device) {
+  return device.dispatch(async (_dispatch, getState, { history }) => {
+    const historyEntries = await Promise.all(
+      ['pending', 'failed', 'synced'].map((status) => history.readEntriesByStatus(status, -1)),
+    );
+    return [...selectLoadedEntries(getState()), ...historyEntries.flat()];
+  });
+}
+
+/** Returns `records` without `device` and `pin` records, in a fixed order. */
+export function getContent(records) {
+  return records
+    .filter(({ type }) => type !== 'device' && type !== 'pin')
+    .sort((first, second) => getRecordKey(first).localeCompare(getRecordKey(second)));
+}
+
+/** While a session is in both Redux and SQLite, the copy in Redux is the one that counts. */
+export async function readContent(device) {
+  const records = (await readEntries(device)).map((entry) => entry.record).reverse();
+  return getContent([...new Map(records.map((record) => [getRecordKey(record), record])).values()]);
+}
+
+export async function readUnsyncedEntries(device) {
+  return (await readEntries(device)).filter((entry) => entry.syncStatus !== 'synced');
 }
