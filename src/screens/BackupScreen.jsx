@@ -72,7 +72,7 @@ function LastBackup({ lastBackupAt }) {
         icon={lastBackupAt ? ICON : 'shield-outline'}
         tone={lastBackupAt ? 'success' : 'accent'}
         title={lastBackupAt ? `Last made: ${formatRelativeTime(lastBackupAt)}` : 'None made yet'}
-        subtitle="Backups reset a forgotten PIN"
+        subtitle="Needed to reset a forgotten PIN"
       />
     </RowGroup>
   );
