@@ -3,7 +3,12 @@ import { makeBackup, submitNewPassphrase } from '../../test-utils/backupActions'
 import { decryptBackupFile, TEST_PASSPHRASE } from '../../test-utils/backupFiles';
 import { buildItem } from '../../test-utils/factories';
 import { renderApp, restartApp } from '../../test-utils/renderApp';
-import { openSettings, pressButton, typeText } from '../../test-utils/userActions';
+import {
+  openSettings,
+  pressButton,
+  pressSheetButton,
+  typeText,
+} from '../../test-utils/userActions';
 
 const REMINDER_TEXT = /the only way to reset a forgotten PIN/;
 
@@ -137,4 +142,16 @@ test('stays on the progress when Back is pressed', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('progressbar', { name: 'Making the backup' })).toBeOnTheScreen();
+});
+
+test('lets a child make a backup before it leaves', async () => {
+  const item = buildItem();
+  const services = await renderApp({ role: 'child', records: [item] });
+  await pressButton('Device menu');
+  await pressSheetButton(/^Leave this workplace/);
+  await pressSheetButton('Make a backup first');
+
+  const file = await makeBackup(services);
+
+  expect(decryptBackupFile(file).records).toContainEqual(item);
 });
