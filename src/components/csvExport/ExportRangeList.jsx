@@ -28,7 +28,7 @@ export function ExportRangeList({ ranges, selectedRange, isDisabled, onSelectInd
             onPress={() => onSelectIndex(index)}
             trailing={
               <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
                 tone={isSelected ? 'accent' : 'tertiary'}
                 size={SIZE.iconLarge}
               />

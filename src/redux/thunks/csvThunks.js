@@ -1,8 +1,7 @@
 import { CSV_HEADER, formatCsvRows, getExportRanges } from '../../domain/csv';
+import { forEachPage } from '../../services/backup/forEachPage';
 
 const DATES_PER_PAGE = 10;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Resolves to the ranges that can be exported on `today`, each with its `registrationCount`. */
 export const readExportRanges =
@@ -18,13 +17,13 @@ export const readExportRanges =
 async function writeCsv(file, { history, range, signal, onProgress }) {
   const dates = await history.readRegistrationDates(range);
   await file.append(CSV_HEADER);
-  for (let index = 0; index < dates.length && !signal.aborted; index += DATES_PER_PAGE) {
-    const page = dates.slice(index, index + DATES_PER_PAGE);
+  const paging = { length: dates.length, pageSize: DATES_PER_PAGE, onProgress };
+  await forEachPage(paging, async (startIndex, endIndex) => {
+    if (signal.aborted) return;
+    const page = dates.slice(startIndex, endIndex);
     const entries = await history.readEntriesByDate('completionRecord', page[0], page.at(-1));
     await file.append(formatCsvRows(entries.map(({ record }) => record)));
-    onProgress((index + page.length) / dates.length);
-    await yieldToEventLoop();
-  }
+  });
 }
 
 /**
@@ -42,6 +41,10 @@ export const exportCsv =
       await file.delete();
       throw error;
     }
-    if (signal.aborted) await file.delete();
-    else await sharing.shareFile(file.uri, { mimeType: 'text/csv', title: 'Export CSV' });
+    if (signal.aborted) {
+      await file.delete();
+      return;
+    }
+    onProgress(1);
+    await sharing.shareFile(file.uri, { mimeType: 'text/csv', title: 'Export CSV' });
   };
