@@ -23,6 +23,8 @@ export async function launchBrowserApp({ apiUrl, data, deviceName, insets, isCam
     apiUrl: apiUrl ?? getDevApiUrl(window.location.hostname),
     isCameraReal,
   });
+  // The benchmark replaces the stand-ins whose cost would distort its figures.
+  await window.replaceFlipsignServices?.(services, storage.sqlDatabase);
   const { LaunchedApp, start, ...dataControls } = createLauncher({
     services,
     clearKeyValueStore: storage.clearKeyValueStore,

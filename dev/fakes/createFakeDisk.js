@@ -1,6 +1,17 @@
 const STORE_NAMES = ['keyValueStore', 'secureStore', 'database'];
 
-const createCounters = () => ({ readCount: 0, writeCount: 0, bytesWritten: 0, rowsRead: 0 });
+const createCounters = () => ({
+  readCount: 0,
+  writeCount: 0,
+  bytesRead: 0,
+  bytesWritten: 0,
+  rowsRead: 0,
+});
+
+const countBytes = (text) => new TextEncoder().encode(text).length;
+
+/** A database row is an object of column values, and a key-value row is a string or undefined. */
+const getRowText = (row) => (row instanceof Object ? Object.values(row).join('') : (row ?? ''));
 
 /**
  * Fault injection and I/O counters shared by the three fake stores. A `storeName` is
@@ -49,7 +60,7 @@ export function createFakeDisk() {
       remainingWriteCount = Infinity;
     },
 
-    /** Returns `{ readCount, writeCount, bytesWritten, rowsRead }` since `resetCounters`. */
+    /** Returns `{ readCount, writeCount, bytesRead, bytesWritten, rowsRead }` since `resetCounters`. */
     getCounters(storeName) {
       const totals = createCounters();
       for (const name of selectStores(storeName)) {
@@ -68,6 +79,7 @@ export function createFakeDisk() {
       }
       const rows = readRows();
       counters[storeName].readCount += 1;
+      counters[storeName].bytesRead += countBytes(rows.map(getRowText).join(''));
       counters[storeName].rowsRead += rows.length;
       return rows;
     },
@@ -79,7 +91,7 @@ export function createFakeDisk() {
       }
       remainingWriteCount -= 1;
       counters[storeName].writeCount += 1;
-      counters[storeName].bytesWritten += new TextEncoder().encode(payload).length;
+      counters[storeName].bytesWritten += countBytes(payload);
       return applyWrite();
     },
   };
