@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildStaff } from '../../test-utils/factories';
+import { openDay } from '../../test-utils/calendarActions';
+import {
+  buildCompletionRecord,
+  buildItem,
+  buildSession,
+  buildStaff,
+  TODAY,
+} from '../../test-utils/factories';
 import { renderApp, restartApp } from '../../test-utils/renderApp';
+import { returnToToday } from '../../test-utils/settingsActions';
 import {
   openSettings,
   pressButton,
@@ -97,4 +105,32 @@ test('unarchives a staff member', async () => {
   await pressSheetButton('Unarchive');
 
   expect(screen.getByRole('button', { name: 'A. Staff' })).toBeOnTheScreen();
+});
+
+test('leaves an archived staff member out of the picker', async () => {
+  const item = buildItem();
+  const staff = [buildStaff(), buildStaff({ name: 'M. Okafor' })];
+  await openStaff([...staff, item, buildSession({ doneItems: [item] })]);
+
+  await pressButton('A. Staff');
+  await pressSheetButton('Archive');
+  await returnToToday();
+  await pressButton('Register completion');
+
+  expect(screen.getByRole('radio', { name: 'M. Okafor' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'A. Staff' })).not.toBeOnTheScreen();
+});
+
+test('keeps the registered name in history after a rename', async () => {
+  const member = buildStaff();
+  await openStaff([member, buildCompletionRecord({ staffId: member.id })]);
+
+  await pressButton('A. Staff');
+  await typeText('New name', 'A. Manager');
+  await pressSheetButton('Rename');
+  await pressButton('Back');
+  await openDay(TODAY);
+
+  expect(await screen.findByText(/A\. Staff/)).toBeOnTheScreen();
+  expect(screen.queryByText(/A\. Manager/)).not.toBeOnTheScreen();
 });
