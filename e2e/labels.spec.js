@@ -109,3 +109,23 @@ for (const format of ['A4', 'Letter']) {
     );
   });
 }
+
+test('a string with more titles than fit a page gets a whole label on each page', async ({
+  page,
+  context,
+}) => {
+  const location = buildLocation({ name: '厨'.repeat(40) });
+  const records = Array.from({ length: 36 }, (_, index) =>
+    buildQrItem({
+      title: `${'冷'.repeat(54)} END${index}`,
+      qrValue: QR_VALUES['200 four-byte characters'],
+      locationId: location.id,
+    }),
+  );
+  await openApp(page, { records: [location, ...records] });
+  await openSettings(page, 'Items');
+
+  const pdf = await printToPdf(context, await capturePrintHtml(page, 'Print all labels'), 'Letter');
+
+  expect(readPdfPageTexts(pdf).map((text) => findNumbers(text, 'END').length)).toEqual([18, 18]);
+});

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { TEXT_STYLES } from '../../constants/typography';
 import { wrapCode, wrapProse } from '../../domain/textWrapping';
 import { createQrModules, QUIET_ZONE_MODULES } from './qrSymbol';
@@ -10,7 +11,11 @@ const TEXT_WIDTH = IMAGE_WIDTH - 2 * MARGIN;
 const LINE_HEIGHT_EM = 1.3;
 const MAX_TITLE_COUNT = 4;
 
-const CODE_FONT = `${TEXT_STYLES.code.fontFamily}, monospace`;
+// The app's code font joins pairs such as `!=` into one glyph, which SVG text on iOS cannot turn off.
+const CODE_FONT = Platform.select({
+  ios: 'Menlo',
+  default: `${TEXT_STYLES.code.fontFamily}, monospace`,
+});
 const CODE_FONT_SIZES = [96, 68, 52];
 const MAX_CODE_LINE_COUNT = 2;
 const TITLE_STYLE = { fontFamily: `${TEXT_STYLES.label.fontFamily}, sans-serif`, fontSize: 66 };

@@ -4,6 +4,8 @@ import { createQrModules, createQrSvgMarkup } from './qrSymbol';
 // A label past any of these limits takes the full page width instead of a third of it.
 const REGULAR_LABEL_LIMITS = { moduleCount: 53, textLength: 80, lineCount: 4 };
 const SHORT_TEXT_MAX_LENGTH = 14;
+// This many titles of the maximum length fit a Letter page under the largest code.
+const MAX_LINES_PER_LABEL = 18;
 
 // Labels are inline blocks because neither WebKit nor Chromium splits one across pages. Widths are
 // relative, so the same markup fits A4 and Letter.
@@ -35,6 +37,15 @@ function createLineHtml({ title, location }) {
   return `<div class="line"><p class="title" dir="auto">${escapeHtml(title)}</p>${locationHtml}</div>`;
 }
 
+/** Repeats a label whose titles would not fit one page, with the next titles on each copy. */
+function splitLabel(label) {
+  if (label.lines.length <= MAX_LINES_PER_LABEL) return [label];
+  return [
+    { ...label, lines: label.lines.slice(0, MAX_LINES_PER_LABEL) },
+    ...splitLabel({ ...label, lines: label.lines.slice(MAX_LINES_PER_LABEL) }),
+  ];
+}
+
 function createLabelBlock({ value, displayText = value, lines }) {
   const modules = createQrModules(value);
   const textLength = countCodePoints(displayText);
@@ -60,7 +71,7 @@ function createLabelBlock({ value, displayText = value, lines }) {
  * `value`. Full-width labels come last, so they leave no gaps in the rows of regular ones.
  */
 export function createLabelSheetHtml(labels) {
-  const blocks = labels.map(createLabelBlock);
+  const blocks = labels.flatMap(splitLabel).map(createLabelBlock);
   const body = [
     ...blocks.filter(({ isLarge }) => !isLarge),
     ...blocks.filter(({ isLarge }) => isLarge),
