@@ -25,7 +25,6 @@ async function openOtherRow(page, rowTitle) {
 test('empty lists', async ({ page, open, capture }) => {
   await open({ records: [] });
   await openSettings(page, 'Items');
-  await pressButton(page, 'Print all labels');
   await capture('settings-items-empty');
   await openOtherRow(page, 'Staff');
   await capture('settings-staff-empty');
@@ -35,6 +34,9 @@ test('empty lists', async ({ page, open, capture }) => {
   await capture('settings-closed-days-empty');
   await openOtherRow(page, 'Change PIN');
   await capture('settings-change-pin');
+  await openOtherRow(page, 'Items');
+  await pressButton(page, 'Print all labels');
+  await capture('settings-items-no-labels');
 });
 
 test('items and a label', async ({ page, open, capture }) => {
@@ -64,6 +66,7 @@ test('a new item', async ({ page, open, capture }) => {
   await page.getByRole('button', { name: 'Add item' }).first().click();
   await capture('settings-editor-new');
   await page.getByRole('radio', { name: 'QR code' }).click();
+  await capture('settings-editor-new-qr');
   await pressButton(page, 'Save');
   await capture('settings-editor-errors');
   await pressButton(page, 'New location');
@@ -90,7 +93,7 @@ test('the longest item text', async ({ page, open, capture }) => {
   await pressButton(page, 'Back');
   await capture('settings-editor-discard');
   await pressButton(page, 'Discard');
-  await page.getByRole('heading', { name: 'Items' }).waitFor();
+  await page.getByRole('heading', { name: 'Items', exact: true }).waitFor();
   await capture('settings-items-longest');
 });
 

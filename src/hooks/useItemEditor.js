@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   createEmptyValues,
@@ -10,6 +11,7 @@ import {
   toItemFields,
   toItemValues,
 } from '../domain/itemEditing';
+import { isQrMatch } from '../domain/qrMatching';
 import { selectItemState } from '../redux/selectors/checklistSelectors';
 import { selectItem, selectItems } from '../redux/selectors/recordSelectors';
 import { addItem, updateItem } from '../redux/thunks/itemThunks';
@@ -28,12 +30,14 @@ export function useItemEditor({ itemId: initialItemId, folder }) {
   const isChecked = useSelector(
     (state) => Boolean(item) && selectItemState(state, item).status !== 'unconfirmed',
   );
+  const scrollRef = useRef(null);
+  const shouldRevealQrValueRef = useRef(false);
   const titleInputRef = useRef(null);
   const qrValueInputRef = useRef(null);
   const hasLeftRef = useRef(false);
   const deletion = useConfirmation();
 
-  // Formik resets `initialValues` whenever this prop changes, which would hide the user's edits.
+  // Edits are compared with the item as it was opened, whatever sync does to it meanwhile.
   const [initialValues] = useState(() =>
     item ? toItemValues(item) : createEmptyValues({ folder }),
   );
@@ -65,6 +69,17 @@ export function useItemEditor({ itemId: initialItemId, folder }) {
     }
   });
 
+  function changeKind(kind) {
+    shouldRevealQrValueRef.current = kind !== form.values.kind;
+    form.setFieldValue('kind', kind);
+  }
+
+  /** On a phone, the QR string appears below the visible part of the form. */
+  function revealQrValue() {
+    if (shouldRevealQrValueRef.current) scrollRef.current.scrollToEnd();
+    shouldRevealQrValueRef.current = false;
+  }
+
   function leaveScreen() {
     hasLeftRef.current = true;
     guard.leaveScreen();
@@ -77,6 +92,7 @@ export function useItemEditor({ itemId: initialItemId, folder }) {
   }
 
   function openLabel(savedItemId) {
+    Keyboard.dismiss();
     setItemId(savedItemId);
     form.resetForm({ values: form.values });
     navigation.navigate('QrLabel', { itemId: savedItemId });
@@ -99,10 +115,15 @@ export function useItemEditor({ itemId: initialItemId, folder }) {
     item,
     guard,
     deletion,
+    scrollRef,
     titleInputRef,
     qrValueInputRef,
     isSaved: Boolean(item) && !hasChanges,
     willResetCheck: isChecked && needsNewRevision(item, { ...item, ...changes }),
+    willInvalidateLabels:
+      item?.kind === 'qr' && Boolean(changes.qrValue) && !isQrMatch(changes.qrValue, item.qrValue),
+    changeKind,
+    revealQrValue,
     saveAndLeave: () => saveThen(leaveScreen),
     saveAndAddAnother: () => saveThen(startNextItem),
     saveAndShowLabel: () => saveThen(openLabel),

@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatGeneratedCode, GENERATED_CODE_BYTE_COUNT } from '../domain/itemEditing';
-import { findItemsByCode, isQrMatch } from '../domain/qrMatching';
+import { findItemsByCode } from '../domain/qrMatching';
 import { selectItems } from '../redux/selectors/recordSelectors';
 import { useServices } from './useServices';
 
@@ -13,7 +14,7 @@ export function useQrValueField(form, item) {
   const { crypto } = useServices();
   const items = useSelector(selectItems);
   const { setFieldValue, setFieldTouched } = form;
-  const { kind, qrValue } = form.values;
+  const { qrValue } = form.values;
   const { scannedCode } = route.params;
 
   useEffect(() => {
@@ -31,6 +32,7 @@ export function useQrValueField(form, item) {
   }
 
   function readFromLabel() {
+    Keyboard.dismiss();
     navigation.navigate('ReadCode', {
       returnRouteName: route.name,
       hint: 'Point the camera at the label to use for this item.',
@@ -39,7 +41,6 @@ export function useQrValueField(form, item) {
 
   return {
     itemsWithSameValue: findItemsByCode(items, qrValue).filter(({ id }) => id !== item?.id),
-    isReplacingValue: kind === 'qr' && item?.kind === 'qr' && !isQrMatch(qrValue, item.qrValue),
     generateValue,
     readFromLabel,
   };

@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
-import { Card } from '../components/common/Card';
-import { Chip } from '../components/common/Chip';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { IconButton } from '../components/common/IconButton';
 import { ListRow } from '../components/common/ListRow';
@@ -12,7 +9,7 @@ import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { ClosedDateSheet } from '../components/settings/ClosedDateSheet';
 import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
-import { SPACE } from '../constants/layout';
+import { WeekdayToggles } from '../components/settings/WeekdayToggles';
 import { formatClosedDate } from '../domain/closedDayEditing';
 import { useClosedDaysScreen } from '../hooks/useClosedDaysScreen';
 
@@ -27,22 +24,10 @@ export function ClosedDaysScreen() {
     >
       <Columns>
         <Section title="Closed every week">
-          <Card>
-            <View style={styles.weekdays}>
-              {weekdays.map(({ weekday, name, isClosed }) => (
-                <Chip
-                  key={weekday}
-                  role="checkbox"
-                  label={name}
-                  isSelected={isClosed}
-                  onPress={() => toggleWeekday(weekday)}
-                />
-              ))}
-            </View>
-            <AppText variant="caption" tone="tertiary">
-              The calendar shades closed days and expects no record. Checking still works.
-            </AppText>
-          </Card>
+          <WeekdayToggles weekdays={weekdays} onToggle={toggleWeekday} />
+          <AppText variant="caption" tone="tertiary">
+            Tap the days you are closed. The calendar shades them, and checking still works.
+          </AppText>
         </Section>
         <>
           <Section title="Upcoming dates">
@@ -91,7 +76,3 @@ function ClosedDateRows({ closedDates, tone, onRemove }) {
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-});

@@ -1,19 +1,16 @@
-import { StyleSheet, View } from 'react-native';
 import { FolderSegment } from '../components/checklist/FolderSegment';
-import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { DiscardSheet } from '../components/common/DiscardSheet';
 import { IconButton } from '../components/common/IconButton';
-import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TextField } from '../components/common/TextField';
+import { ItemEditorFooter, ShowLabelButton } from '../components/items/ItemEditorFooter';
 import { LocationPicker } from '../components/items/LocationPicker';
 import { QrValueCard } from '../components/items/QrValueCard';
 import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
 import { FormGroup } from '../components/settings/FormGroup';
 import { getFieldProps } from '../components/settings/getFieldProps';
-import { SPACE } from '../constants/layout';
 import { MAX_LENGTH } from '../domain/limits';
 import { useItemEditor } from '../hooks/useItemEditor';
 
@@ -28,22 +25,9 @@ const KIND_CAPTIONS = {
 };
 
 export function ItemEditorScreen({ route }) {
-  const { form, item, titleInputRef, qrValueInputRef, ...editor } = useItemEditor(route.params);
+  const editor = useItemEditor(route.params);
+  const { form, item, scrollRef, titleInputRef, qrValueInputRef } = editor;
   const { values, touched, errors, setFieldValue } = form;
-
-  const footer = (
-    <View style={styles.footer}>
-      {!item && (
-        <Button
-          label="Save and add another"
-          variant="secondary"
-          onPress={editor.saveAndAddAnother}
-          style={styles.footerButton}
-        />
-      )}
-      <Button label="Save" onPress={editor.saveAndLeave} style={styles.footerButton} />
-    </View>
-  );
 
   return (
     <Screen
@@ -52,7 +36,8 @@ export function ItemEditorScreen({ route }) {
       headerAction={
         item && <IconButton icon="trash-outline" label="Delete item" onPress={editor.deleteItem} />
       }
-      footer={footer}
+      footer={<ItemEditorFooter editor={editor} />}
+      scrollRef={scrollRef}
     >
       <Columns>
         <>
@@ -81,22 +66,17 @@ export function ItemEditorScreen({ route }) {
               label="Confirmed by"
               options={KIND_OPTIONS}
               value={values.kind}
-              onChange={(kind) => setFieldValue('kind', kind)}
+              onChange={editor.changeKind}
             />
           </FormGroup>
           <QrValueCard
             form={form}
             item={item}
             inputRef={qrValueInputRef}
-            isSaved={editor.isSaved}
-            onShowLabel={editor.saveAndShowLabel}
-          />
-          {editor.willResetCheck && (
-            <Notice
-              title="This item will need checking again"
-              message="Saving returns it to Unconfirmed on today’s list."
-            />
-          )}
+            onLayout={editor.revealQrValue}
+          >
+            {!item && <ShowLabelButton editor={editor} />}
+          </QrValueCard>
         </>
       </Columns>
       <ConfirmSheet confirmation={editor.deletion} />
@@ -104,8 +84,3 @@ export function ItemEditorScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  footerButton: { flexGrow: 1, maxWidth: '100%' },
-});

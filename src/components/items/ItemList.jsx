@@ -55,7 +55,7 @@ export function ItemList({ folder }) {
             customHandle
             overDrag="vertical"
             activeItemScale={1.03}
-            inactiveItemOpacity={1}
+            inactiveItemOpacity={0.6}
             enableActiveItemSnap={false}
             itemEntering={null}
             itemExiting={null}

@@ -4,11 +4,10 @@ import { FOLDER_LABELS } from '../../domain/labels';
 import { MAX_LENGTH } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import { useQrValueField } from '../../hooks/useQrValueField';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Chip } from '../common/Chip';
 import { CodeField } from '../common/CodeField';
 import { Notice } from '../common/Notice';
-import { Chip } from '../common/Chip';
 import { getFieldProps } from '../settings/getFieldProps';
 
 const MAX_NAMED_ITEM_COUNT = 5;
@@ -24,15 +23,15 @@ function describeItems(items) {
   return [...names, ...(unnamedCount > 0 ? [`and ${unnamedCount} more`] : [])].join('\n');
 }
 
-/** The QR string with the ways to fill it. It stays mounted, and is empty for a tap item. */
-export function QrValueCard({ form, item, inputRef, isSaved, onShowLabel }) {
-  const { itemsWithSameValue, isReplacingValue, generateValue, readFromLabel } = useQrValueField(
-    form,
-    item,
-  );
+/**
+ * The QR string with the ways to fill it. For a tap item it renders nothing but stays
+ * mounted, because a remount would apply the route's last `scannedCode` again.
+ */
+export function QrValueCard({ form, item, inputRef, onLayout, children }) {
+  const { itemsWithSameValue, generateValue, readFromLabel } = useQrValueField(form, item);
   if (form.values.kind !== 'qr') return null;
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <CodeField
         ref={inputRef}
         label="QR string"
@@ -45,13 +44,6 @@ export function QrValueCard({ form, item, inputRef, isSaved, onShowLabel }) {
         <Chip role="button" label="Generate" icon="sparkles-outline" onPress={generateValue} />
         <Chip role="button" label="Read from a label" icon="scan-outline" onPress={readFromLabel} />
       </View>
-      {isReplacingValue && (
-        <Notice
-          tone="warning"
-          title="Labels already printed will stop matching"
-          message="After saving, print a new label for this item."
-        />
-      )}
       {itemsWithSameValue.length > 0 && (
         <Notice
           icon="link"
@@ -59,12 +51,7 @@ export function QrValueCard({ form, item, inputRef, isSaved, onShowLabel }) {
           message={describeItems(itemsWithSameValue)}
         />
       )}
-      <Button
-        label={isSaved ? 'Show QR' : 'Save and show QR'}
-        icon="qr-code-outline"
-        variant="secondary"
-        onPress={onShowLabel}
-      />
+      {children}
     </Card>
   );
 }

@@ -63,7 +63,7 @@ export function LabelImage({ label, width, ref }) {
               x={layout.width / 2}
               y={baseline}
               textAnchor="middle"
-              fontVariantLigatures="none"
+              style={styles.text}
               fill={FIXED_COLORS.black}
               {...style}
             >
@@ -80,5 +80,6 @@ export function LabelImage({ label, width, ref }) {
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER.card, overflow: 'hidden', backgroundColor: FIXED_COLORS.white },
   canvas: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  text: { fontVariantLigatures: 'none' },
   outline: { borderRadius: CORNER.card, borderWidth: 1 },
 });
