@@ -136,3 +136,14 @@ test('ignores the secrets of an earlier install', async () => {
 
   expect(selectSecrets(state).pinEntry).toBeNull();
 });
+
+test('returns an archived session to Redux when the clock is set back before its date', async () => {
+  const { store } = await openDevice();
+
+  for (const date of ['2027-01-15', '2027-01-10']) {
+    jest.setSystemTime(new Date(buildInstant('08:00', date)));
+    await store.dispatch(updateClock());
+  }
+
+  expect(selectEntry(store.getState(), session).record).toEqual(session);
+});

@@ -7,6 +7,8 @@ import { recentHistoryLoaded } from '../slices/recentHistorySlice';
 import { entriesStored, recordsRemoved } from '../slices/recordSlices';
 import { historyChanged } from '../slices/storageSlice';
 
+const LAST_DATE = '9999-12-31';
+
 const getRecords = (entries) => entries.map((entry) => entry.record);
 
 /** Sessions dated before yesterday cannot be current, so they belong in SQLite. */
@@ -48,7 +50,7 @@ const unarchiveCurrentSessions =
   () =>
   async (dispatch, getState, { history, flushState }) => {
     const today = selectToday(getState());
-    const entries = await history.readEntriesByDate('session', shiftDate(today, -1), today);
+    const entries = await history.readEntriesByDate('session', shiftDate(today, -1), LAST_DATE);
     if (entries.length === 0) return;
     const newerEntries = entries.filter(({ record }) => {
       const currentEntry = selectEntry(getState(), record);
