@@ -11,6 +11,9 @@ export const preferencesSlice = createSlice({
     backupCreated(state, { payload: createdAt }) {
       state.lastBackupAt = createdAt;
     },
+    backupsRevoked(state) {
+      state.lastBackupAt = null;
+    },
   },
   selectors: {
     selectHasSeenLongPressHint: (state) => state.hasSeenLongPressHint,
@@ -18,5 +21,5 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { longPressHintSeen, backupCreated } = preferencesSlice.actions;
+export const { longPressHintSeen, backupCreated, backupsRevoked } = preferencesSlice.actions;
 export const { selectHasSeenLongPressHint, selectLastBackupAt } = preferencesSlice.selectors;

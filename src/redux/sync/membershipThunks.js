@@ -7,6 +7,7 @@ import { roleChanged, selectDeviceId, selectRole } from '../slices/installationS
 import { pinLockCleared } from '../slices/pinLockSlice';
 import { checkpointChanged, checkpointCleared } from '../slices/syncCheckpointSlice';
 import { firstDownloadDismissed, firstDownloadStarted, syncEnded } from '../slices/syncStatusSlice';
+import { revokeRecoveryBackups } from '../thunks/backupThunks';
 import { saveDeviceRecord, saveRole } from '../thunks/installationThunks';
 import { eraseRecords } from '../thunks/recordThunks';
 import { saveSecrets } from '../thunks/secretThunks';
@@ -30,6 +31,7 @@ const forgetWorkspace = () => async (dispatch) => {
 const discardCopy = () => async (dispatch) => {
   await dispatch(forgetWorkspace());
   await dispatch(eraseRecords());
+  await dispatch(revokeRecoveryBackups());
 };
 
 const createWorkspace =
@@ -133,6 +135,8 @@ export const joinAsParent = ({ syncKey, pin }) =>
     if (selectIsCopyDiscarded(getState(), { role: 'parent', syncKey })) {
       await dispatch(discardCopy());
     }
+    // Whoever made this device's earlier backups may never have known the workspace's PIN.
+    await dispatch(revokeRecoveryBackups());
     dispatch(checkpointCleared());
     await dispatch(saveSecrets({ syncKey, parentToken, pinEntry }));
     dispatch(pinLockCleared());

@@ -11,10 +11,14 @@ import {
   decryptRecords,
   validateRecords,
 } from '../../services/backup/readBackup';
-import { addRecoveryKey, isRecoveryKey } from '../../services/backup/recoveryKeys';
+import {
+  addRecoveryKey,
+  clearRecoveryKeys,
+  isRecoveryKey,
+} from '../../services/backup/recoveryKeys';
 import { selectStateEntries } from '../selectors/recordSelectors';
 import { selectDeviceId, selectRole } from '../slices/installationSlice';
-import { backupCreated } from '../slices/preferencesSlice';
+import { backupCreated, backupsRevoked } from '../slices/preferencesSlice';
 import { persistState, updateEntries } from './recordThunks';
 
 /** A child makes backups without a PIN, so they must not reset one if it becomes a parent later. */
@@ -103,6 +107,12 @@ export const restoreBackup =
     await validateRecords(records, trackStage('validate'));
     return dispatch(addAbsentRecords(getRestorableRecords(records), trackStage('add')));
   };
+
+/** Stops earlier backups from resetting the PIN. They still restore. */
+export const revokeRecoveryBackups = () => (dispatch, _getState, services) => {
+  dispatch(backupsRevoked());
+  return clearRecoveryKeys(services);
+};
 
 /** Rejects unless `passphrase` opens a backup that was made behind this device's PIN gate. */
 export const verifyRecoveryBackup =

@@ -2,14 +2,25 @@
 // cannot prove that: every device of the workspace knows the id, and anyone can write the format.
 // So the device keeps a hash of each such backup's key, which depends on its salt and passphrase.
 
-async function getStorageKey(crypto, key) {
-  return `recoveryKey:${await crypto.hashSha256(Array.from(key).join(','))}`;
+const STORAGE_KEY = 'recoveryKeyHashes';
+
+function hashKey(crypto, key) {
+  return crypto.hashSha256(Array.from(key).join(','));
+}
+
+async function readKeyHashes(keyValueStore) {
+  return JSON.parse(await keyValueStore.getItem(STORAGE_KEY)) ?? [];
 }
 
 export async function addRecoveryKey({ crypto, keyValueStore }, key) {
-  await keyValueStore.setItem(await getStorageKey(crypto, key), 'true');
+  const keyHashes = [...(await readKeyHashes(keyValueStore)), await hashKey(crypto, key)];
+  await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(keyHashes));
 }
 
 export async function isRecoveryKey({ crypto, keyValueStore }, key) {
-  return (await keyValueStore.getItem(await getStorageKey(crypto, key))) === 'true';
+  return (await readKeyHashes(keyValueStore)).includes(await hashKey(crypto, key));
+}
+
+export function clearRecoveryKeys({ keyValueStore }) {
+  return keyValueStore.removeItem(STORAGE_KEY);
 }
