@@ -1,11 +1,12 @@
 // Importing this module gives each test a phone-sized window, and fake timers that start at 08:42
 // on `TODAY`.
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState } from 'react-native';
 import { seedInstallation } from '../dev/seedInstallation';
 import App from '../src/App';
 import { createTestServices } from './createTestServices';
 import { buildInstant, TEST_PIN } from './factories';
+import { setWindowSize } from './windowSize';
 
 const appStateListeners = new Set();
 
@@ -14,7 +15,7 @@ beforeEach(() => {
     now: new Date(buildInstant('08:42')),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
-  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  setWindowSize({ width: 390, height: 844 });
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);

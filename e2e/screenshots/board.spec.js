@@ -2,6 +2,7 @@ import { createSampleCafe } from '../../dev/sampleData/createSampleCafe';
 import {
   buildClosedDate,
   buildCompletionRecord,
+  buildInstant,
   buildItems,
   buildLocation,
   buildSession,
@@ -39,7 +40,11 @@ test('sample café', async ({ page, openBoard, capture }) => {
 test('registered on a closed day', async ({ openBoard, capture }) => {
   const items = buildItems(5);
   const snapshotItems = items.map(({ title }) => buildSnapshotItem({ title }));
-  const registration = buildCompletionRecord({ staffName: LONGEST_NAME, items: snapshotItems });
+  const registration = buildCompletionRecord({
+    staffName: LONGEST_NAME,
+    items: snapshotItems,
+    updatedAt: buildInstant('08:10'),
+  });
   await openBoard([...items, registration, buildClosedDate({ label: 'Stock-taking' })]);
   await capture('board-registered');
 });

@@ -83,7 +83,7 @@ function BoardSummary({ board }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   columns: { flex: 1, flexDirection: 'row' },
   progress: { gap: SPACE.sm },
 });

@@ -1,4 +1,4 @@
-import { forEachPage } from '../../../src/services/backup/forEachPage';
+import { forEachPage } from '../../../src/services/forEachPage';
 
 afterEach(() => jest.restoreAllMocks());
 

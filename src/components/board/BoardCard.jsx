@@ -3,6 +3,7 @@ import { STATUS_TONES } from '../../constants/colors';
 import { SPACE } from '../../constants/layout';
 import { STATUS_LABELS } from '../../domain/labels';
 import { useItemDetails } from '../../hooks/useItemDetails';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getItemAccessibilityLabel } from '../checklist/ItemSummary';
 import { StatusMark } from '../checklist/StatusMark';
 import { AppText } from '../common/AppText';
@@ -11,6 +12,8 @@ import { Card } from '../common/Card';
 export function BoardCard({ snapshotItem }) {
   const { itemId, title, status, comment } = snapshotItem;
   const details = useItemDetails(snapshotItem);
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const isStacked = isNarrow || hasLargeText;
   const tone = STATUS_TONES[status];
   return (
     <View
@@ -20,9 +23,9 @@ export function BoardCard({ snapshotItem }) {
       style={styles.fill}
     >
       <Card tone={status === 'unconfirmed' ? undefined : tone} style={styles.card}>
-        <View style={styles.status}>
+        <View style={[styles.status, !isStacked && styles.inlineStatus]}>
           <StatusMark key={itemId} status={status} />
-          <AppText variant="captionLabel" tone={tone} style={styles.statusLabel}>
+          <AppText variant="captionLabel" tone={tone} isCompact style={styles.statusLabel}>
             {STATUS_LABELS[status]}
           </AppText>
         </View>
@@ -43,7 +46,8 @@ export function BoardCard({ snapshotItem }) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, minHeight: 132, gap: SPACE.sm, padding: SPACE.md },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  statusLabel: { flexGrow: 1, flexBasis: 72 },
+  status: { gap: 6 },
+  inlineStatus: { flexDirection: 'row', alignItems: 'center' },
+  statusLabel: { flexShrink: 1 },
   text: { flexGrow: 1, gap: SPACE.xs },
 });

@@ -32,7 +32,13 @@ export function BoardGrid({ items, width, sync, header, footer }) {
         onRefresh={sync.refresh}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<View style={styles.section}>{header}</View>}
+        ListHeaderComponent={
+          <View style={[styles.section, styles.header]}>
+            {header}
+            {/* Adds the gap above the cards only when the header has content. */}
+            <View />
+          </View>
+        }
         ListFooterComponent={<View style={[styles.section, styles.footer]}>{footer}</View>}
       />
     </View>
@@ -42,7 +48,8 @@ export function BoardGrid({ items, width, sync, header, footer }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: SPACE.lg - CELL_PADDING },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
-  section: { gap: SPACE.md, paddingHorizontal: CELL_PADDING, paddingBottom: CELL_PADDING },
-  footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: SPACE.md },
+  section: { gap: SPACE.md, paddingHorizontal: CELL_PADDING },
+  header: { paddingTop: SPACE.xs },
+  footer: { paddingBottom: SPACE.lg },
 });

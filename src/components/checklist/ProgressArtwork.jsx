@@ -27,7 +27,7 @@ export const ProgressArtwork = memo(function ProgressArtwork({ folder }) {
         </Defs>
         <Rect width="1" height="1" fill={`url(#${gradientId})`} />
       </Svg>
-      <Svg width={180} height={108} viewBox="0 0 180 108" style={styles.scene}>
+      <Svg width={180} height={128} viewBox="0 -20 180 128" style={styles.scene}>
         {folder === 'opening' ? (
           <>
             <Circle cx={124} cy={58} r={74} fill={white} opacity={0.07} />

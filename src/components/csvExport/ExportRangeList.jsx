@@ -1,8 +1,6 @@
-import { SIZE } from '../../constants/layout';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
+import { RadioRow } from '../common/RadioRow';
 import { RowGroup } from '../common/RowGroup';
 
 /** In the order of `getExportRanges`. */
@@ -16,23 +14,15 @@ export function ExportRangeList({ ranges, selectedRange, isDisabled, onSelectInd
         const { title, periodLabel, registrationCount } = range;
         const isSelected = range === selectedRange;
         return (
-          <ListRow
+          <RadioRow
             key={title}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             isDisabled={isDisabled}
             icon={isNarrow || hasLargeText ? undefined : RANGE_ICONS[index]}
             tone={isSelected ? 'accent' : 'neutral'}
             title={title}
             subtitle={joinDetails(periodLabel, formatCount(registrationCount, 'registration'))}
             onPress={() => onSelectIndex(index)}
-            trailing={
-              <Icon
-                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                tone={isSelected ? 'accent' : 'tertiary'}
-                size={SIZE.iconLarge}
-              />
-            }
           />
         );
       })}

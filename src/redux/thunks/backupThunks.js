@@ -4,7 +4,7 @@ import { getBackupFileName } from '../../domain/backupFiles';
 import { toInstant, toLocalDate } from '../../domain/dates';
 import { getRecordKey } from '../../domain/records';
 import { getRestorableRecords, resolveRestoredEntry } from '../../domain/restore';
-import { forEachPage, RECORDS_PER_PAGE } from '../../services/backup/forEachPage';
+import { forEachPage, RECORDS_PER_PAGE } from '../../services/forEachPage';
 import { openBackupWriter } from '../../services/backup/openBackupWriter';
 import {
   authenticateBackup,

@@ -1,5 +1,5 @@
 import { CSV_HEADER, formatCsvRows, getExportRanges } from '../../domain/csv';
-import { forEachPage } from '../../services/backup/forEachPage';
+import { forEachPage } from '../../services/forEachPage';
 
 const DATES_PER_PAGE = 10;
 

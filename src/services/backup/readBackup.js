@@ -2,7 +2,7 @@
 import { BackupError } from '../../domain/backupFailures';
 import { findInvalidField } from '../../domain/recordSchemas';
 import { CIPHER_ALGORITHM, deriveKey } from './backupFormat';
-import { forEachPage, RECORDS_PER_PAGE } from './forEachPage';
+import { forEachPage, RECORDS_PER_PAGE } from '../forEachPage';
 
 const BYTES_PER_PAGE = 256 * 1024;
 
