@@ -1,8 +1,0 @@
-import { DayDetailScreen } from '../../screens/DayDetailScreen';
-import { ExportCsvScreen } from '../../screens/ExportCsvScreen';
-
-export const historyRoutes = {
-  parent: { DayDetail: DayDetailScreen },
-  admin: { ExportCsv: ExportCsvScreen },
-  child: { DayDetail: DayDetailScreen },
-};
