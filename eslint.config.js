@@ -64,6 +64,7 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, productionZone] },

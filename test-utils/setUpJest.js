@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // FlashList's setup provides the measurements (a 900 pt viewport, 100 pt rows). It also replaces
@@ -17,5 +18,8 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => {},
   useFonts: () => [true, null],
 }));
+
+// Reanimated warns when React Native's mock of ScrollView has no native node to observe.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 setUpTests();

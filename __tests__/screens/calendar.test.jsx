@@ -17,7 +17,6 @@ import {
 } from '../../test-utils/factories';
 import { advanceTime, renderApp } from '../../test-utils/renderApp';
 import { openTab, pressButton, tapItem } from '../../test-utils/userActions';
-import { setWindowSize } from '../../test-utils/windowSize';
 
 const PAST_DATE = '2027-01-05';
 
@@ -30,8 +29,6 @@ async function openCalendar(options) {
 function expectMonth(name) {
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 }
-
-beforeEach(() => setWindowSize({ width: 390, height: 844 }));
 
 describe('dots', () => {
   const item = buildItem();

@@ -31,8 +31,6 @@ async function openDayWithRecords(records, date = DATE) {
   await openDay(date);
 }
 
-beforeEach(() => setWindowSize({ width: 390, height: 844 }));
-
 test.each(['parent', 'child'])('shows a %s the registrations, latest first', async (role) => {
   const records = [
     buildRegistration({ staffName: 'Ben', completedAt: buildInstant('09:15', DATE) }),

@@ -134,3 +134,14 @@ test('keeps the registered name in history after a rename', async () => {
   expect(await screen.findByText(/A\. Staff/)).toBeOnTheScreen();
   expect(screen.queryByText(/A\. Manager/)).not.toBeOnTheScreen();
 });
+
+test('keeps a typed name when the rename sheet is dismissed by mistake', async () => {
+  await openStaff([buildStaff()]);
+  await pressButton('A. Staff');
+  await typeText('New name', 'A. Manager');
+
+  await pressButton('Close');
+  await pressSheetButton('Keep editing');
+
+  expect(screen.getByLabelText('New name')).toHaveDisplayValue('A. Manager');
+});

@@ -2,6 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useConfirmation } from './useConfirmation';
 
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 /**
  * Asks before the screen is left while `hasUnsavedEdits` is true. Render a `DiscardSheet` with the
  * result, and call `leaveScreen()` after a successful save.
@@ -12,15 +20,7 @@ export function useDiscardGuard(hasUnsavedEdits) {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const shouldLeave =
-      isSavedRef.current ||
-      (await confirmation.ask({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const shouldLeave = isSavedRef.current || (await confirmation.ask(DISCARD_QUESTION));
     if (shouldLeave) navigation.dispatch(data.action);
   });
 

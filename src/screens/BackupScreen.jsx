@@ -7,7 +7,7 @@ import { Button } from '../components/common/Button';
 import { ListRow } from '../components/common/ListRow';
 import { MessagePanel } from '../components/common/MessagePanel';
 import { RowGroup } from '../components/common/RowGroup';
-import { useBackup } from '../hooks/useBackup';
+import { useBackup } from '../hooks/backup/useBackup';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 
 const ICON = 'shield-checkmark-outline';

@@ -12,7 +12,7 @@ import { HandoverNotes } from '../components/notes/HandoverNotes';
 import { ChildMenuButton } from '../components/sync/ChildMenuButton';
 import { SIZE, SPACE } from '../constants/layout';
 import { formatLongDate } from '../domain/dates';
-import { useBoard } from '../hooks/useBoard';
+import { useBoard } from '../hooks/board/useBoard';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 

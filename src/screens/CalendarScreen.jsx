@@ -9,7 +9,7 @@ import { DayDetail } from '../components/dayDetail/DayDetail';
 import { SPACE } from '../constants/layout';
 import { formatLongDate } from '../domain/dates';
 import { formatMonth, toMonth } from '../domain/months';
-import { useCalendar } from '../hooks/useCalendar';
+import { useCalendar } from '../hooks/history/useCalendar';
 
 export function CalendarScreen() {
   const calendar = useCalendar();

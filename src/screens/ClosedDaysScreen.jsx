@@ -1,5 +1,6 @@
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { IconButton } from '../components/common/IconButton';
 import { ListRow } from '../components/common/ListRow';
@@ -8,10 +9,9 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { ClosedDateSheet } from '../components/settings/ClosedDateSheet';
-import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
 import { WeekdayToggles } from '../components/settings/WeekdayToggles';
 import { formatClosedDate } from '../domain/closedDayEditing';
-import { useClosedDaysScreen } from '../hooks/useClosedDaysScreen';
+import { useClosedDaysScreen } from '../hooks/settings/useClosedDaysScreen';
 
 export function ClosedDaysScreen() {
   const { sheet, removal, weekdays, upcomingDates, pastDates, toggleWeekday, removeDate } =

@@ -6,7 +6,7 @@ import { Skeleton } from '../components/common/Skeleton';
 import { ExportProgress } from '../components/csvExport/ExportProgress';
 import { ExportRangeList } from '../components/csvExport/ExportRangeList';
 import { HistoryFailurePanel } from '../components/dayDetail/HistoryFailurePanel';
-import { useCsvExport } from '../hooks/useCsvExport';
+import { useCsvExport } from '../hooks/history/useCsvExport';
 
 export function ExportCsvScreen() {
   const csvExport = useCsvExport();

@@ -3,7 +3,7 @@ import { BackupLayout } from '../components/backup/BackupLayout';
 import { FactList } from '../components/backup/FactList';
 import { Screen } from '../components/common/Screen';
 import { NewPinPrompt } from '../components/pin/NewPinPrompt';
-import { useForgotPin } from '../hooks/useForgotPin';
+import { useForgotPin } from '../hooks/backup/useForgotPin';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 
 const CHOICES = [

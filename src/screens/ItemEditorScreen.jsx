@@ -1,6 +1,9 @@
 import { FolderSegment } from '../components/checklist/FolderSegment';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { DiscardSheet } from '../components/common/DiscardSheet';
+import { FormGroup } from '../components/common/FormGroup';
+import { getFieldProps } from '../components/common/getFieldProps';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
@@ -8,11 +11,8 @@ import { TextField } from '../components/common/TextField';
 import { ItemEditorFooter, ShowLabelButton } from '../components/items/ItemEditorFooter';
 import { LocationPicker } from '../components/items/LocationPicker';
 import { QrValueCard } from '../components/items/QrValueCard';
-import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
-import { FormGroup } from '../components/settings/FormGroup';
-import { getFieldProps } from '../components/settings/getFieldProps';
 import { MAX_LENGTH } from '../domain/limits';
-import { useItemEditor } from '../hooks/useItemEditor';
+import { useItemEditor } from '../hooks/items/useItemEditor';
 
 const KIND_OPTIONS = [
   { value: 'tap', label: 'Tap', icon: 'hand-left-outline' },

@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FolderSegment } from '../components/checklist/FolderSegment';
 import { Button } from '../components/common/Button';
+import { useColumnsMaxWidth } from '../components/common/Columns';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { ItemList } from '../components/items/ItemList';
-import { useColumnsMaxWidth } from '../components/settings/Columns';
 import { SPACE } from '../constants/layout';
 import { FOLDER_LABELS } from '../domain/labels';
 import { FOLDERS } from '../domain/sessions';
-import { useItemsScreen } from '../hooks/useItemsScreen';
+import { useItemsScreen } from '../hooks/items/useItemsScreen';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
 export function ItemsScreen({ route }) {

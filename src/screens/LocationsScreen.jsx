@@ -1,4 +1,5 @@
 import { Button } from '../components/common/Button';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { ListRow } from '../components/common/ListRow';
 import { MessagePanel } from '../components/common/MessagePanel';
@@ -6,11 +7,10 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { AddNameCard } from '../components/settings/AddNameCard';
-import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
 import { NameSheet } from '../components/settings/NameSheet';
 import { MAX_LENGTH } from '../domain/limits';
 import { formatCount } from '../domain/text';
-import { useLocationsScreen } from '../hooks/useLocationsScreen';
+import { useLocationsScreen } from '../hooks/settings/useLocationsScreen';
 
 export function LocationsScreen() {
   const { locations, sheet, ...locationsScreen } = useLocationsScreen();

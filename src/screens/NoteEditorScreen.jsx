@@ -5,7 +5,7 @@ import { TextField } from '../components/common/TextField';
 import { NoStaffPanel } from '../components/staff/NoStaffPanel';
 import { StaffPicker } from '../components/staff/StaffPicker';
 import { MAX_LENGTH } from '../domain/limits';
-import { useNoteEditor } from '../hooks/useNoteEditor';
+import { useNoteEditor } from '../hooks/today/useNoteEditor';
 
 export function NoteEditorScreen() {
   const editor = useNoteEditor();

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { MessagePanel } from '../components/common/MessagePanel';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { LabelAction } from '../components/labels/LabelAction';
 import { LabelImage } from '../components/labels/LabelImage';
-import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
 import { SPACE } from '../constants/layout';
-import { useQrLabel } from '../hooks/useQrLabel';
+import { useQrLabel } from '../hooks/labels/useQrLabel';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
 const LABEL_MAX_WIDTH = 420;

@@ -12,7 +12,7 @@ import { StaffPicker } from '../components/staff/StaffPicker';
 import { SPACE } from '../constants/layout';
 import { formatLongDate } from '../domain/dates';
 import { FOLDER_LABELS } from '../domain/labels';
-import { useRegistration } from '../hooks/useRegistration';
+import { useRegistration } from '../hooks/today/useRegistration';
 
 const TITLE = 'Register completion';
 

@@ -3,7 +3,7 @@ import { BackupLayout } from '../components/backup/BackupLayout';
 import { FactList } from '../components/backup/FactList';
 import { RestoreResult } from '../components/backup/RestoreResult';
 import { Button } from '../components/common/Button';
-import { useRestore } from '../hooks/useRestore';
+import { useRestore } from '../hooks/backup/useRestore';
 
 const INTRODUCTION = {
   icon: 'refresh-outline',

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { BackupReminder } from '../components/backup/BackupReminder';
+import { Columns } from '../components/common/Columns';
 import { IconButton } from '../components/common/IconButton';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
@@ -8,13 +9,11 @@ import { Section } from '../components/common/Section';
 import { TabHeader } from '../components/common/TabHeader';
 import { SyncSettingsRow } from '../components/sync/SyncSettingsRow';
 import { SPACE } from '../constants/layout';
+import { useSettingsSummary } from '../hooks/settings/useSettingsSummary';
 import { useAdminAccess } from '../hooks/useAdminAccess';
-import { useSettingsSummary } from '../hooks/useSettingsSummary';
-import { useWindowLayout } from '../hooks/useWindowLayout';
 
 export function SettingsScreen({ navigation }) {
   const { lock } = useAdminAccess();
-  const { isWide } = useWindowLayout();
   const summary = useSettingsSummary();
 
   const renderLink = (routeName, icon, title, subtitle) => (
@@ -32,8 +31,8 @@ export function SettingsScreen({ navigation }) {
         <TabHeader caption="Administrator" title="Settings">
           <IconButton icon="lock-closed-outline" label="Lock Settings" onPress={lock} />
         </TabHeader>
-        <View style={[styles.columns, isWide && styles.wideColumns]}>
-          <View style={[styles.columns, isWide && styles.wideColumn]}>
+        <Columns>
+          <>
             <Section title="Workplace">
               <RowGroup>
                 {renderLink('Items', 'list-outline', 'Items', summary.items)}
@@ -48,8 +47,8 @@ export function SettingsScreen({ navigation }) {
                 {renderLink('ChangePin', 'key-outline', 'Change PIN', 'Protects these settings')}
               </RowGroup>
             </Section>
-          </View>
-          <Section title="Your records" style={isWide && styles.wideColumn}>
+          </>
+          <Section title="Your records">
             <BackupReminder />
             <RowGroup>
               {renderLink('Backup', 'shield-checkmark-outline', 'Backup', summary.backup)}
@@ -57,7 +56,7 @@ export function SettingsScreen({ navigation }) {
               {renderLink('ExportCsv', 'grid-outline', 'Export CSV', 'History for a spreadsheet')}
             </RowGroup>
           </Section>
-        </View>
+        </Columns>
       </ScrollView>
     </Page>
   );
@@ -65,7 +64,4 @@ export function SettingsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
-  columns: { gap: SPACE.lg },
-  wideColumns: { flexDirection: 'row', gap: SPACE.xl },
-  wideColumn: { flex: 1 },
 });

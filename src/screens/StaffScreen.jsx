@@ -1,16 +1,16 @@
 import { Avatar } from '../components/common/Avatar';
 import { Button } from '../components/common/Button';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { ListRow } from '../components/common/ListRow';
 import { MessagePanel } from '../components/common/MessagePanel';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { AddNameCard } from '../components/settings/AddNameCard';
-import { Columns, useColumnsMaxWidth } from '../components/settings/Columns';
 import { NameSheet } from '../components/settings/NameSheet';
 import { MAX_LENGTH } from '../domain/limits';
 import { formatCount } from '../domain/text';
-import { useStaffScreen } from '../hooks/useStaffScreen';
+import { useStaffScreen } from '../hooks/settings/useStaffScreen';
 
 export function StaffScreen() {
   const { sheet, activeStaff, archivedStaff, ...staffScreen } = useStaffScreen();

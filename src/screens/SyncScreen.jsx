@@ -1,3 +1,4 @@
+import { useColumnsMaxWidth } from '../components/common/Columns';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { MessagePanel } from '../components/common/MessagePanel';
 import { Screen } from '../components/common/Screen';
@@ -5,16 +6,13 @@ import { BusyPanel } from '../components/sync/BusyPanel';
 import { SyncOverview } from '../components/sync/SyncOverview';
 import { SyncSetup } from '../components/sync/SyncSetup';
 import { useSyncSettings } from '../hooks/sync/useSyncSettings';
-import { useWindowLayout } from '../hooks/useWindowLayout';
-
-const TWO_COLUMN_MAX_WIDTH = 1000;
 
 export function SyncScreen() {
   const sync = useSyncSettings();
-  const { isWide } = useWindowLayout();
-  const hasTwoColumns = isWide && sync.isOn && !sync.isChanging;
+  const columnsMaxWidth = useColumnsMaxWidth();
+  const hasColumns = sync.isOn && !sync.isChanging;
   return (
-    <Screen title="Sync" maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined}>
+    <Screen title="Sync" maxWidth={hasColumns ? columnsMaxWidth : undefined}>
       <SyncContent sync={sync} />
       <ConfirmSheet confirmation={sync.confirmation} />
     </Screen>

@@ -1,11 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '../../constants/layout';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { Columns, useColumnsMaxWidth } from '../common/Columns';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
-
-const TWO_COLUMN_MAX_WIDTH = SIZE.columnMaxWidth + SIZE.sideColumnWidth + SPACE.xl;
 
 /**
  * A screen with a task and its `explanation`, which a tablet shows side by side. `action` is the
@@ -24,24 +21,17 @@ export function BackupLayout({ title, failure, isRunning, action, explanation, c
     <Screen
       title={title}
       scrollRef={scrollRef}
-      maxWidth={isWide ? TWO_COLUMN_MAX_WIDTH : SIZE.columnMaxWidth}
+      maxWidth={useColumnsMaxWidth()}
       footer={!isWide && action}
     >
-      <View style={[styles.column, isWide && styles.columns]}>
-        <View style={[styles.column, isWide && styles.taskColumn]}>
+      <Columns>
+        <>
           {failure && <Notice tone="error" title={failure.title} message={failure.message} />}
           {children}
           {isWide && action}
-        </View>
-        <View style={[styles.column, isWide && styles.explanationColumn]}>{explanation}</View>
-      </View>
+        </>
+        {explanation}
+      </Columns>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { gap: SPACE.lg },
-  columns: { flexDirection: 'row', gap: SPACE.xl },
-  taskColumn: { flex: 4 },
-  explanationColumn: { flex: 3 },
-});

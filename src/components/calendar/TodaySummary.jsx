@@ -2,7 +2,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectTodayChecklists } from '../../redux/selectors/calendarSelectors';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
-import { ChecklistRow } from '../dayDetail/ChecklistRow';
+import { FolderSummaryRow } from '../dayDetail/FolderSummaryRow';
 
 export function TodaySummary({ onPress }) {
   const checklists = useFocusedSelector(selectTodayChecklists);
@@ -10,7 +10,7 @@ export function TodaySummary({ onPress }) {
     <Section title="Today">
       <RowGroup>
         {checklists.map((checklist) => (
-          <ChecklistRow key={checklist.folder} checklist={checklist} onPress={onPress} />
+          <FolderSummaryRow key={checklist.folder} checklist={checklist} onPress={onPress} />
         ))}
       </RowGroup>
     </Section>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { useDayDetail } from '../../hooks/useDayDetail';
+import { useDayDetail } from '../../hooks/history/useDayDetail';
 import { ClosedDayNotice } from '../checklist/ClosedDayNotice';
 import { Skeleton } from '../common/Skeleton';
 import { DayRow } from './DayRow';

@@ -5,7 +5,7 @@ import { Button } from '../common/Button';
 import { RowFrame } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { NoteCard } from '../notes/NoteCard';
-import { ChecklistRow } from './ChecklistRow';
+import { FolderSummaryRow } from './FolderSummaryRow';
 import { RegistrationHeader } from './RegistrationHeader';
 
 /** Renders an element of `createDayRows`. `onExpand` receives the id of a checklist. */
@@ -25,7 +25,7 @@ export function DayRow({ row, onExpand }) {
   return (
     <View style={isLast && styles.lastChecklistRow}>
       <RowFrame isFirst={type === 'session'} isLast={isLast}>
-        {type === 'session' && <ChecklistRow checklist={checklist} />}
+        {type === 'session' && <FolderSummaryRow checklist={checklist} />}
         {type === 'item' && <SnapshotRow snapshotItem={row.item} />}
         {type === 'expandButton' && (
           <Button

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { FOLDER_ICONS, SPACE } from '../../constants/layout';
-import { useItemList } from '../../hooks/useItemList';
+import { useItemList } from '../../hooks/items/useItemList';
 import { AppText } from '../common/AppText';
 import { MessagePanel } from '../common/MessagePanel';
 import { EditableItemRow } from './EditableItemRow';

@@ -7,7 +7,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { selectLocations } from '../../redux/selectors/recordSelectors';
 import { addLocation } from '../../redux/thunks/workplaceThunks';
 import { Chip } from '../common/Chip';
-import { FormGroup } from '../settings/FormGroup';
+import { FormGroup } from '../common/FormGroup';
 import { NameSheet } from '../settings/NameSheet';
 
 /** Chooses a location or adds one. A deleted `locationId` shows as no location. */

@@ -3,12 +3,12 @@ import { SPACE } from '../../constants/layout';
 import { FOLDER_LABELS } from '../../domain/labels';
 import { MAX_LENGTH } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
-import { useQrValueField } from '../../hooks/useQrValueField';
+import { useQrValueField } from '../../hooks/items/useQrValueField';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { CodeField } from '../common/CodeField';
+import { getFieldProps } from '../common/getFieldProps';
 import { Notice } from '../common/Notice';
-import { getFieldProps } from '../settings/getFieldProps';
 
 const MAX_NAMED_ITEM_COUNT = 5;
 

@@ -1,4 +1,4 @@
-import { useNewPin } from '../../hooks/useNewPin';
+import { useNewPin } from '../../hooks/pin/useNewPin';
 import { PinPrompt } from './PinPrompt';
 
 /** Asks for a new PIN twice, then awaits `onChosen(pin)`, which rejects if the PIN is not saved. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePinGate } from '../../hooks/usePinGate';
+import { usePinGate } from '../../hooks/pin/usePinGate';
 import { Button } from '../common/Button';
 import { PinPrompt } from './PinPrompt';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/layout';
 import { PIN_LENGTH } from '../../domain/limits';
-import { usePinEntry } from '../../hooks/usePinEntry';
+import { usePinEntry } from '../../hooks/pin/usePinEntry';
 import { useTheme } from '../../hooks/useTheme';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../common/AppText';

@@ -1,11 +1,11 @@
+import { useNameForm } from '../../hooks/settings/useNameForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useNameForm } from '../../hooks/useNameForm';
 import { showToast } from '../../services/toast';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DiscardSheet } from '../common/DiscardSheet';
+import { getFieldProps } from '../common/getFieldProps';
 import { TextField } from '../common/TextField';
-import { getFieldProps } from './getFieldProps';
 
 /** Adds one name after another: the field empties and keeps the keyboard after `onAdd(name)`. */
 export function AddNameCard({ submitLabel, schema, onAdd, ...fieldProps }) {

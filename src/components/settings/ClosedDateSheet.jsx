@@ -1,16 +1,16 @@
 import { formatClosedDate } from '../../domain/closedDayEditing';
 import { parseLocalDate } from '../../domain/dates';
 import { MAX_LENGTH } from '../../domain/limits';
-import { useClosedDateForm } from '../../hooks/useClosedDateForm';
+import { useClosedDateForm } from '../../hooks/settings/useClosedDateForm';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../common/Button';
+import { FormGroup } from '../common/FormGroup';
+import { FormSheet } from '../common/FormSheet';
+import { getFieldProps } from '../common/getFieldProps';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-import { FormGroup } from './FormGroup';
-import { getFieldProps } from './getFieldProps';
 
 /** Adds a closed date. Mount it only while `sheet` is not closed, so that each use starts empty. */
 export function ClosedDateSheet({ sheet }) {
@@ -20,7 +20,11 @@ export function ClosedDateSheet({ sheet }) {
   );
   const dateText = formatClosedDate(form.values.date);
   return (
-    <Sheet sheet={sheet} title="Add a closed date">
+    <FormSheet
+      sheet={sheet}
+      hasUnsavedEdits={form.values.label.trim() !== ''}
+      title="Add a closed date"
+    >
       <FormGroup label="Date" error={form.touched.date ? form.errors.date : undefined}>
         <RowGroup>
           <ListRow
@@ -48,6 +52,6 @@ export function ClosedDateSheet({ sheet }) {
         {...getFieldProps(form, 'label')}
       />
       <Button label="Save date" onPress={submitDate} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
-import { useNameForm } from '../../hooks/useNameForm';
+import { useNameForm } from '../../hooks/settings/useNameForm';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
+import { getFieldProps } from '../common/getFieldProps';
 import { TextField } from '../common/TextField';
-import { getFieldProps } from './getFieldProps';
 
 /**
  * A sheet that asks for one name, awaits `onSubmit(name)` and closes. `children` holds further
@@ -33,7 +33,7 @@ function OpenNameSheet({
     },
   });
   return (
-    <Sheet sheet={sheet} title={title} message={message}>
+    <FormSheet sheet={sheet} hasUnsavedEdits={form.dirty} title={title} message={message}>
       <TextField
         label={fieldLabel}
         lengthLimit={lengthLimit}
@@ -47,6 +47,6 @@ function OpenNameSheet({
       />
       <Button label={submitLabel} onPress={submitName} />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../common/AppText';
+import { Columns } from '../common/Columns';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
@@ -12,16 +10,14 @@ import { SyncStatusCard } from './SyncStatusCard';
 
 /** The Sync screen with a working key. `sync` is the result of `useSyncSettings`. */
 export function SyncOverview({ sync: { syncKey, serverUrl, actions } }) {
-  const { isWide } = useWindowLayout();
-  const columnStyle = [styles.stack, isWide && styles.wideColumn];
   return (
-    <View style={[styles.stack, isWide && styles.wideColumns]}>
-      <View style={columnStyle}>
+    <Columns>
+      <>
         <SyncStatusCard />
         <FailedChanges />
         <SyncKeyCard syncKey={syncKey} />
-      </View>
-      <View style={columnStyle}>
+      </>
+      <>
         <DeviceList />
         <Section title="Manage">
           <RowGroup>
@@ -49,13 +45,7 @@ export function SyncOverview({ sync: { syncKey, serverUrl, actions } }) {
         <AppText variant="caption" tone="tertiary" isCentered selectable>
           Server: {serverUrl}
         </AppText>
-      </View>
-    </View>
+      </>
+    </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.lg },
-  wideColumns: { flexDirection: 'row', gap: SPACE.xl },
-  wideColumn: { flex: 1 },
-});

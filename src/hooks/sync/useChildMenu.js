@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { leaveWorkspace } from '../../redux/sync/membershipThunks';
 import { showWriteFailureToast } from '../../services/toast';
-import { useDiscardCopy } from './useDiscardCopy';
 import { useSheet } from '../useSheet';
+import { useDiscardCopy } from './useDiscardCopy';
 
 export function useChildMenu() {
   const dispatch = useDispatch();

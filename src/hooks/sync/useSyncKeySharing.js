@@ -1,6 +1,6 @@
 import { formatSyncKey } from '../../domain/syncKey';
 import { showToast } from '../../services/toast';
-import { usePrintLabels } from '../usePrintLabels';
+import { usePrintLabels } from '../labels/usePrintLabels';
 import { useServices } from '../useServices';
 
 const PRINTED_LINES = [

@@ -4,7 +4,6 @@ import { getBackupFileName } from '../../domain/backupFiles';
 import { toInstant, toLocalDate } from '../../domain/dates';
 import { getRecordKey } from '../../domain/records';
 import { getRestorableRecords, resolveRestoredEntry } from '../../domain/restore';
-import { forEachPage, RECORDS_PER_PAGE } from '../../services/forEachPage';
 import { openBackupWriter } from '../../services/backup/openBackupWriter';
 import {
   authenticateBackup,
@@ -16,6 +15,7 @@ import {
   clearRecoveryKeys,
   isRecoveryKey,
 } from '../../services/backup/recoveryKeys';
+import { forEachPage, RECORDS_PER_PAGE } from '../../services/forEachPage';
 import { selectStateEntries } from '../selectors/recordSelectors';
 import { selectDeviceId, selectRole } from '../slices/installationSlice';
 import { backupCreated, backupsRevoked } from '../slices/preferencesSlice';

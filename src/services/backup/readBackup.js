@@ -1,8 +1,8 @@
 // `parts` is the result of `splitBackupFile`, and `onProgress` takes a fraction from 0 to 1.
 import { BackupError } from '../../domain/backupFailures';
 import { findInvalidField } from '../../domain/recordSchemas';
-import { CIPHER_ALGORITHM, deriveKey } from './backupFormat';
 import { forEachPage, RECORDS_PER_PAGE } from '../forEachPage';
+import { CIPHER_ALGORITHM, deriveKey } from './backupFormat';
 
 const BYTES_PER_PAGE = 256 * 1024;
 
