@@ -1,8 +1,9 @@
-import { test as baseTest } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import { openApp } from './app';
+import { findControlProblems } from './findControlProblems';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 /** Tuesday 12 January 2027, 08:21 local time. */
 export const DEFAULT_TIME = new Date(2027, 0, 12, 8, 21);
@@ -22,13 +23,14 @@ export const test = baseTest.extend({
     await use((options) => openApp(page, { insets, ...options }));
   },
 
-  /** `await capture(name)` writes build/screenshots/<project>/<name>.png. */
+  /** `await capture(name)` writes build/screenshots/<project>/<name>.png and audits the controls. */
   capture: async ({ page }, use, { project }) => {
     await use(async (name) => {
       await page.evaluate(() => document.fonts.ready);
       // Animations driven by JavaScript emit no event when they end.
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await page.screenshot({ path: `build/screenshots/${project.name}/${name}.png` });
+      expect.soft(await findControlProblems(page), `Controls of ${name}`).toEqual([]);
     });
   },
 });
