@@ -8,7 +8,13 @@ import {
   YESTERDAY,
 } from '../../test-utils/factories';
 import { advanceTime, renderApp, restartApp, setAppState } from '../../test-utils/renderApp';
-import { getItemRow, press, pressButton, tapItem } from '../../test-utils/userActions';
+import {
+  getItemRow,
+  press,
+  pressButton,
+  pressSheetButton,
+  tapItem,
+} from '../../test-utils/userActions';
 
 const YESTERDAY_HEADER = 'Monday 11 January';
 const TODAY_HEADER = 'Tuesday 12 January';
@@ -101,10 +107,20 @@ test('ends the carry-over for good on Start today’s list', async () => {
   const services = await renderLateList({ now: buildInstant('00:30') });
 
   await pressButton('Start today’s list');
+  await pressSheetButton('Leave it unregistered');
   await restartApp(services);
   await press('radio', 'Closing');
 
   expect(getItemRow('Item 1')).not.toBeChecked();
+});
+
+test('keeps yesterday’s checks when Start today’s list was a stray tap', async () => {
+  await renderLateList({ now: buildInstant('00:30') });
+
+  await pressButton('Start today’s list');
+  await pressSheetButton('Cancel');
+
+  expect(getItemRow('Item 1')).toBeChecked();
 });
 
 test('registers after midnight for the date on which the session began', async () => {

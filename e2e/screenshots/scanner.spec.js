@@ -1,7 +1,7 @@
 import { buildLocation, buildQrItem, buildStaff } from '../../test-utils/factories';
 import { callService, emitCode } from '../support/app';
 import { test } from '../support/screenshotTest';
-import { getItemRow, pressButton } from '../support/userActions';
+import { getItemRow, openSettings, pressButton } from '../support/userActions';
 import { LONGEST_LOCATION, LONGEST_TITLE } from './longestText';
 
 const TITLE = 'Walk-in fridge is at 5 °C or below';
@@ -46,6 +46,16 @@ test('typing', async ({ page, open, capture }) => {
   await capture('scanner-typed-mismatch');
   await pressButton(page, 'Label missing?');
   await capture('scanner-label-missing');
+});
+
+test('reading a label into the item editor', async ({ page, open, capture }) => {
+  await open({ records: buildRecords() });
+  await openSettings(page, 'Items');
+  await page.getByText(TITLE).filter({ visible: true }).click();
+  await pressButton(page, 'Read from a label');
+  await capture('scanner-read-label');
+  await callService(page, 'camera', 'emitError');
+  await capture('scanner-read-label-failed');
 });
 
 test('longest text', async ({ page, open, capture }) => {

@@ -119,5 +119,16 @@ test.describe('after midnight', () => {
     await open({ records: [...items, session, ...STAFF] });
     await pressButton(page, 'Got it');
     await capture('today-carry-over');
+    await pressButton(page, 'Start today’s list');
+    await capture('today-carry-over-end');
+  });
+
+  test('carry-over ends during registration', async ({ page, open, capture }) => {
+    const items = buildItems(2, { folder: 'closing' });
+    const session = buildSession({ date: YESTERDAY, folder: 'closing', doneItems: items });
+    await open({ records: [...items, session, ...STAFF] });
+    await pressButton(page, 'Register completion');
+    await page.clock.fastForward('05:00:00');
+    await capture('register-list-changed');
   });
 });

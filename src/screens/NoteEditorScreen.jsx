@@ -1,4 +1,5 @@
 import { Button } from '../components/common/Button';
+import { Columns, useColumnsMaxWidth } from '../components/common/Columns';
 import { DiscardSheet } from '../components/common/DiscardSheet';
 import { Screen } from '../components/common/Screen';
 import { TextField } from '../components/common/TextField';
@@ -9,16 +10,18 @@ import { useNoteEditor } from '../hooks/today/useNoteEditor';
 
 export function NoteEditorScreen() {
   const editor = useNoteEditor();
+  const columnsMaxWidth = useColumnsMaxWidth();
   const hasStaff = editor.staff.length > 0;
   return (
     <Screen
       title="Handover note"
+      maxWidth={hasStaff ? columnsMaxWidth : undefined}
       footer={
         hasStaff && <Button label="Save note" isBusy={editor.isSaving} onPress={editor.submit} />
       }
     >
       {hasStaff ? (
-        <>
+        <Columns>
           <TextField
             label="Note"
             hint="Shown on Today until the next open day is over."
@@ -36,7 +39,7 @@ export function NoteEditorScreen() {
             error={editor.errors.staffId}
             onSelect={editor.selectStaffMember}
           />
-        </>
+        </Columns>
       ) : (
         <NoStaffPanel message="A note carries its writer’s name. Add the people who work here first." />
       )}

@@ -6,10 +6,10 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 function getAppearance(colors, variant) {
-  const { text, card, border, inset, error } = colors;
+  const { text, card, border, buttonBorder, inset, error } = colors;
   return {
     primary: { tone: 'inverse', backgroundColor: text.primary, borderColor: text.primary },
-    secondary: { tone: 'primary', backgroundColor: card, borderColor: border },
+    secondary: { tone: 'primary', backgroundColor: card, borderColor: buttonBorder },
     destructive: { tone: 'error', backgroundColor: error.fill, borderColor: error.border },
     disabled: { tone: 'tertiary', backgroundColor: inset, borderColor: border },
     text: { tone: 'accent', borderColor: 'transparent', minHeight: SIZE.touchTarget },

@@ -11,7 +11,7 @@ export function Chip({ label, icon, isSelected, role = 'radio', ...touchableProp
   const tone = isSelected ? 'inverse' : 'secondary';
   const surface = isSelected
     ? { backgroundColor: colors.text.primary, borderColor: colors.text.primary }
-    : { backgroundColor: colors.card, borderColor: colors.border };
+    : { backgroundColor: colors.card, borderColor: colors.buttonBorder };
   return (
     <Touchable
       role={role}

@@ -13,7 +13,7 @@ export function IconButton({ icon, label, iconColor, isDisabled, style, ...touch
       isDisabled={isDisabled}
       style={[
         styles.button,
-        { backgroundColor: colors.card, borderColor: colors.border },
+        { backgroundColor: colors.card, borderColor: colors.buttonBorder },
         isDisabled && styles.disabled,
         style,
       ]}

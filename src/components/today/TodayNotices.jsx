@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatLongDate } from '../../domain/dates';
 import { selectActiveStaff } from '../../redux/selectors/recordSelectors';
 import { selectToday } from '../../redux/slices/clockSlice';
 import { longPressHintSeen, selectHasSeenLongPressHint } from '../../redux/slices/preferencesSlice';
-import { startTodaySession } from '../../redux/thunks/checklistThunks';
 import { ClosedDayNotice } from '../checklist/ClosedDayNotice';
 import { Notice } from '../common/Notice';
+import { CarryOverNotice } from './CarryOverNotice';
 
 export function TodayNotices({ folder, sessionDate, hasItems }) {
   const navigation = useNavigation();
@@ -16,17 +15,7 @@ export function TodayNotices({ folder, sessionDate, hasItems }) {
   const hasSeenHint = useSelector(selectHasSeenLongPressHint);
   return (
     <>
-      {sessionDate !== today && (
-        <Notice
-          icon="time"
-          title="Still on yesterday’s list"
-          message={`These checks count for ${formatLongDate(sessionDate)}.`}
-          action={{
-            label: 'Start today’s list',
-            onPress: () => dispatch(startTodaySession(folder)),
-          }}
-        />
-      )}
+      {sessionDate !== today && <CarryOverNotice folder={folder} sessionDate={sessionDate} />}
       <ClosedDayNotice date={sessionDate} />
       {hasItems && !hasStaff && (
         <Notice

@@ -1,4 +1,5 @@
 import { useFormik } from 'formik';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { noteFormSchema } from '../../domain/notes';
 import { selectActiveStaff } from '../../redux/selectors/recordSelectors';
@@ -17,7 +18,11 @@ export function useNoteEditor() {
     onSubmit: saveNote,
   });
   const discardGuard = useDiscardGuard(form.values.text.trim() !== '');
-  const [submit, isSaving] = useExclusiveAction(form.submitForm);
+  const [submit, isSaving] = useExclusiveAction(() => {
+    // The keyboard would cover the staff picker and its error.
+    Keyboard.dismiss();
+    return form.submitForm();
+  });
 
   async function saveNote({ staffId, text }, { setFieldValue, resetForm }) {
     const staffMember = staff.find(({ id }) => id === staffId);
