@@ -33,6 +33,7 @@ test('lists the items of the chosen folder', async () => {
 
 test('lists every item of a long folder', async () => {
   await openItems(buildItems(30));
+  await screen.findByText('Item 30');
 
   expect(getListedTitles()).toHaveLength(30);
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useItemDetails } from '../../hooks/useItemDetails';
 import { rowStyles } from '../common/ListRow';
@@ -5,7 +6,7 @@ import { getItemAccessibilityLabel, ItemSummary } from './ItemSummary';
 import { StatusMark } from './StatusMark';
 
 /** A read-only row for one element of a completion record's `items`. */
-export function SnapshotRow({ snapshotItem }) {
+export const SnapshotRow = memo(function SnapshotRow({ snapshotItem }) {
   const { title, status, comment } = snapshotItem;
   const summary = { title, status, comment, details: useItemDetails(snapshotItem) };
   return (
@@ -14,4 +15,4 @@ export function SnapshotRow({ snapshotItem }) {
       <ItemSummary {...summary} />
     </View>
   );
-}
+});

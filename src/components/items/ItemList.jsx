@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -8,8 +8,8 @@ import { AppText } from '../common/AppText';
 import { MessagePanel } from '../common/MessagePanel';
 import { EditableItemRow } from './EditableItemRow';
 
-// The grid is not virtualised, so rows beyond this count render in the background after the first.
-const INITIAL_ROW_COUNT = 20;
+// The grid is not virtualised and mounts new rows synchronously, so it gets one batch per frame.
+const ROWS_PER_BATCH = 10;
 
 const EMPTY_MESSAGES = {
   opening: 'Add what gets checked before the doors open.',
@@ -20,8 +20,14 @@ const EMPTY_MESSAGES = {
 export function ItemList({ folder }) {
   const { items, actions } = useItemList(folder);
   const scrollRef = useAnimatedRef();
-  const shouldRenderAllRows = useDeferredValue(true, false);
+  const [rowCount, setRowCount] = useState(ROWS_PER_BATCH);
   const lastIndex = items.length - 1;
+
+  useEffect(() => {
+    if (rowCount >= items.length) return undefined;
+    const frameId = requestAnimationFrame(() => setRowCount(rowCount + ROWS_PER_BATCH));
+    return () => cancelAnimationFrame(frameId);
+  }, [rowCount, items.length]);
 
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -49,7 +55,7 @@ export function ItemList({ folder }) {
             Hold a handle to reorder. Switch off to put on hold.
           </AppText>
           <Sortable.Grid
-            data={shouldRenderAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
+            data={items.slice(0, rowCount)}
             renderItem={renderItem}
             scrollableRef={scrollRef}
             customHandle
