@@ -26,5 +26,5 @@ export const TEXT_STYLES = {
   code: { fontFamily: 'JetBrainsMono_500Medium', fontSize: 17, lineHeight: 24 },
 };
 
-/** Limits for the system's text size: for all text, and for large type and fixed-size controls. */
-export const MAX_FONT_SCALE = { default: 2, compact: 1.3 };
+/** Limits for the system's text size: for body text, for large type and for fixed-size controls. */
+export const MAX_FONT_SCALE = { default: 2, large: 1.6, compact: 1.3 };

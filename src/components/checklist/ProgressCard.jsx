@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: progressTrack,
   },
-  registrationText: { flex: 1 },
+  registrationText: { flex: 1, minWidth: 0 },
 });

@@ -12,14 +12,15 @@ export function AppText({
   variant = 'body',
   tone = 'primary',
   isCentered = false,
-  isCompact = LARGE_VARIANTS.has(variant),
+  isCompact = false,
   style,
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxScale = LARGE_VARIANTS.has(variant) ? MAX_FONT_SCALE.large : MAX_FONT_SCALE.default;
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default}
+      maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : maxScale}
       style={[
         TEXT_STYLES[variant],
         { color: getToneColor(colors, tone) },

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     minWidth: SIZE.touchTarget,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: SPACE.md,
     marginTop: -SPACE.sm,
     marginBottom: -SPACE.md,
   },

@@ -18,7 +18,7 @@ export function TabHeader({ caption, title, children }) {
       <View style={styles.row}>
         <View style={styles.titles}>
           {!isCaptionOnOwnLine && captionText}
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" isCompact>
             {title}
           </AppText>
         </View>
