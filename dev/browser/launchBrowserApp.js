@@ -32,7 +32,7 @@ export async function launchBrowserApp({ apiUrl, data, deviceName, insets, isCam
 
   if (data === 'cafe') await dataControls.loadSampleCafe();
   else if (data === 'empty') await dataControls.reset();
-  else start();
+  else if (data !== 'deferred') start();
 
   window.flipsignDev = { services, ...dataControls };
   window.parent.dispatchEvent(new CustomEvent(LAUNCH_EVENT, { detail: window.flipsignDev }));

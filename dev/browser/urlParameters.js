@@ -14,6 +14,7 @@ export function createUrl(changes) {
  *
  * - `controls=0`: the app alone fills the window.
  * - `data=empty|cafe`: replaces the stored data.
+ * - `data=deferred`: does not start the app until `window.flipsignDev.loadRecords` is called.
  * - `camera=real`: uses expo-camera instead of the simulated camera.
  * - `api=<url>`: the sync server's address.
  * - `insets=<top>,<bottom>`: simulated safe-area insets.

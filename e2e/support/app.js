@@ -20,7 +20,9 @@ export function loadRecords(page, { role, records, pin }) {
 export async function openApp(page, { role, records, pin, ...urlParameters } = {}) {
   // expo-camera's web decoder requests this file from a CDN.
   await page.route('**/zxing_reader.wasm', (route) => route.fulfill({ path: ZXING_WASM_PATH }));
-  await page.goto(`/?${new URLSearchParams({ controls: '0', ...urlParameters })}`);
+  // An app that started first could write its initial state over `records`.
+  const query = { controls: '0', ...(records && { data: 'deferred' }), ...urlParameters };
+  await page.goto(`/?${new URLSearchParams(query)}`);
   await waitForLaunch(page);
   if (records) await loadRecords(page, { role, records, pin });
 }
