@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { TEST_PIN } from '../test-utils/factories';
+import { buildInstant, TEST_PIN } from '../test-utils/factories';
 import { emitCode, openApp, restartApp } from './support/app';
 import { enterPin, getItemRow, openSettings, openTab, pressButton } from './support/userActions';
 
@@ -17,6 +17,7 @@ async function addItem(page, { title, qrValue }) {
 }
 
 test('a new user sets up a shop, works through a list and signs it off', async ({ page }) => {
+  await page.clock.install({ time: buildInstant('08:42') });
   await openApp(page);
   await pressButton(page, /^Parent/);
   await enterPin(page, TEST_PIN.repeat(2));

@@ -1,19 +1,24 @@
 import { expect, test } from '@playwright/test';
 
-import { toLocalDate } from '../src/domain/dates';
-import { buildItems, buildNote, buildQrItem, buildSession } from '../test-utils/factories';
+import {
+  buildInstant,
+  buildItems,
+  buildNote,
+  buildQrItem,
+  buildSession,
+} from '../test-utils/factories';
 import { emitCode, openApp } from './support/app';
 import { getItemRow, pressButton } from './support/userActions';
 
 const QR_TITLE = 'Check the fridge';
 
 /** Opens 200 items, of which only a QR item near the end is unfinished. */
-function openLongList(page) {
-  const date = toLocalDate(Date.now());
+async function openLongList(page) {
+  await page.clock.install({ time: buildInstant('08:42') });
   const doneItems = buildItems(199);
   const qrItem = buildQrItem({ title: QR_TITLE, order: 150 });
-  const records = [...doneItems, qrItem, buildSession({ date, doneItems }), buildNote({ date })];
-  return openApp(page, { records });
+  const records = [...doneItems, qrItem, buildSession({ doneItems }), buildNote()];
+  await openApp(page, { records });
 }
 
 /** Resolves to the top edge of `locator` once scrolling has stopped. */
