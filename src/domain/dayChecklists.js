@@ -14,7 +14,7 @@ function createRegisteredChecklist({ id, date, folder, completedAt, staffName, i
   return { id, date, folder, dotState: 'registered', changedAt: completedAt, staffName, items };
 }
 
-export function createUnstartedChecklist(date, folder) {
+function createUnstartedChecklist(date, folder) {
   const id = getSessionId(date, folder);
   return { id, date, folder, dotState: 'none', changedAt: null, items: [] };
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/layout';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { IsCoveredByGateContext, useAdminAccess } from '../../hooks/useAdminAccess';
-import { Page, Screen } from '../common/Screen';
+import { Screen } from '../common/Screen';
+import { ScrollPage } from '../common/ScrollPage';
 import { PinGate } from './PinGate';
 
 /**
@@ -20,6 +20,8 @@ export function AdminGuard({ isTab = false, children }) {
     if (isGateShown) Keyboard.dismiss();
   }, [isGateShown]);
 
+  const GateLayout = isTab ? ScrollPage : Screen;
+
   function observeTouch() {
     recordActivity();
     return false;
@@ -35,31 +37,16 @@ export function AdminGuard({ isTab = false, children }) {
           {wasUnlocked && children}
         </IsCoveredByGateContext>
       </View>
-      {isGateShown && (isTab ? <TabGate /> : <StackGate />)}
+      {isGateShown && (
+        <GateLayout>
+          <PinGate />
+        </GateLayout>
+      )}
     </>
-  );
-}
-
-function TabGate() {
-  return (
-    <Page>
-      <ScrollView contentContainerStyle={styles.tabContent}>
-        <PinGate />
-      </ScrollView>
-    </Page>
-  );
-}
-
-function StackGate() {
-  return (
-    <Screen>
-      <PinGate />
-    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
   hidden: { display: 'none' },
-  tabContent: { flexGrow: 1, padding: SPACE.lg },
 });
