@@ -1,8 +1,22 @@
-import { buildDevice, buildItems, TEST_PIN } from '../../test-utils/factories';
+import { POLL_INTERVAL_MS } from '../../src/domain/syncRules';
+import {
+  buildDevice,
+  buildInstant,
+  buildItems,
+  buildQrItem,
+  TEST_PIN,
+} from '../../test-utils/factories';
 import { callService } from '../support/app';
 import { test as screenshotTest } from '../support/screenshotTest';
 import { submitKey, syncServerFixtures, turnOnSync } from '../support/syncServer';
-import { enterPin, openSettings, openTab, pressButton, scrollBy } from '../support/userActions';
+import {
+  enterPin,
+  getItemRow,
+  openSettings,
+  openTab,
+  pressButton,
+  scrollBy,
+} from '../support/userActions';
 import { LONGEST_TITLE } from './longestText';
 
 const test = screenshotTest.extend(syncServerFixtures);
@@ -74,6 +88,27 @@ test('problems', async ({ page, open, capture, apiUrl }) => {
   await capture('sync-today-refused');
   await openSettings(page, 'Sync');
   await capture('sync-refused');
+});
+
+test('an item is put on hold while its scanner is open', async ({
+  page,
+  open,
+  capture,
+  apiUrl,
+}) => {
+  const item = buildQrItem();
+  await openSyncedParent(page, open, { api: apiUrl, records: [item] });
+  await pressButton(page, 'Back');
+  await openTab(page, 'Today');
+  await getItemRow(page, item.title).click();
+  const records = [{ ...item, active: false, updatedAt: buildInstant('09:00') }];
+  await page.route('**/sync/pull*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), records } });
+  });
+  await page.clock.fastForward(POLL_INTERVAL_MS);
+  await page.getByText('This item has changed').waitFor();
+  await capture('scanner-item-changed');
 });
 
 test('joining as a child', async ({ page, open, capture, apiUrl }) => {
