@@ -34,7 +34,7 @@ const appendAllRecords =
 
       // After an interrupted move a session is in both stores, and the copy in Redux counts.
       const stateKeys = new Set(stateRecords.map(getRecordKey));
-      const length = await history.countHistoryRecords();
+      const length = await history.countAllEntries();
       let previousRowId = 0;
       await forEachPage({ length, pageSize: RECORDS_PER_PAGE, onProgress }, async () => {
         const rows = await history.readRecordJsonPage(previousRowId, RECORDS_PER_PAGE);

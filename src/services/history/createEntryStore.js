@@ -23,6 +23,11 @@ export function createEntryStore(database) {
       return rows.map(parseEntryRow);
     },
 
+    async countAllEntries() {
+      const row = await database.getFirstAsync('SELECT count(*) AS entryCount FROM entries', []);
+      return row.entryCount;
+    },
+
     async writeEntries(entries) {
       const rows = entries.map((entry) => ({ ...entry, key: getRecordKey(entry.record) }));
       await database.runAsync(

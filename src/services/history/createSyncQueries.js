@@ -20,11 +20,6 @@ export function createSyncQueries(database) {
       );
     },
 
-    async countAllEntries() {
-      const row = await database.getFirstAsync('SELECT count(*) AS entryCount FROM entries', []);
-      return row.entryCount;
-    },
-
     /** Marks as pending every entry whose status is one of `syncStatuses`. */
     async markEntriesPending(syncStatuses) {
       await database.runAsync(

@@ -46,9 +46,9 @@ function splitLabel(label) {
   ];
 }
 
-function createLabelBlock({ value, displayText = value, lines }) {
+function createLabelBlock({ value, lines }) {
   const modules = createQrModules(value);
-  const textLength = countCodePoints(displayText);
+  const textLength = countCodePoints(value);
   const hasManyLines = lines.length > REGULAR_LABEL_LIMITS.lineCount;
   const isLarge =
     hasManyLines ||
@@ -58,7 +58,7 @@ function createLabelBlock({ value, displayText = value, lines }) {
     `<section class="${isLarge ? 'label large' : 'label'}">`,
     createQrSvgMarkup(modules),
     `<p class="${textLength > SHORT_TEXT_MAX_LENGTH ? 'value' : 'value short'}">`,
-    `${escapeHtml(displayText)}</p>`,
+    `${escapeHtml(value)}</p>`,
     `<div class="${hasManyLines ? 'columns' : 'lines'}">${lines.map(createLineHtml).join('')}</div>`,
     '</section>',
   ].join('');
@@ -67,8 +67,8 @@ function createLabelBlock({ value, displayText = value, lines }) {
 
 /**
  * Returns a printable document of cut-out labels. Each of `labels` is
- * `{ value, lines: [{ title, location }], displayText? }`; `displayText` is printed instead of
- * `value`. Full-width labels come last, so they leave no gaps in the rows of regular ones.
+ * `{ value, lines: [{ title, location }] }`.
+ * Full-width labels come last, so they leave no gaps in the rows of regular ones.
  */
 export function createLabelSheetHtml(labels) {
   const blocks = labels.flatMap(splitLabel).map(createLabelBlock);
