@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SHADOW, SIZE, SPACE } from '../../constants/layout';
 import { Notice } from './Notice';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const TOAST_CONFIG = {
   notice: ({ isVisible, text1, text2, props }) => (
@@ -18,7 +21,15 @@ const TOAST_CONFIG = {
  */
 export function ToastHost({ topOffset }) {
   const { top } = useSafeAreaInsets();
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={topOffset ?? top + SPACE.sm} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      type="notice"
+      config={TOAST_CONFIG}
+      topOffset={topOffset ?? top + SPACE.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
