@@ -27,7 +27,7 @@ export default function App({ services }) {
 }
 
 function AppContent({ services }) {
-  const { isSettled, store, error, retry } = useAppStart(services);
+  const { isSettled, store, error, retryStart } = useAppStart(services);
 
   if (!isSettled) return null;
   if (error) {
@@ -36,7 +36,7 @@ function AppContent({ services }) {
         title="Could not open your data"
         message="Nothing was changed or deleted. If this keeps happening, restart the device or update Flipsign."
         error={error}
-        onRetry={retry}
+        onRetry={retryStart}
       />
     );
   }

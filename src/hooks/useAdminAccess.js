@@ -48,8 +48,8 @@ export function useAdminAccessState() {
     () => ({
       isUnlocked,
       recordActivity,
-      lock: () => setIsUnlocked(false),
-      unlock() {
+      lockSettings: () => setIsUnlocked(false),
+      unlockSettings() {
         recordActivity();
         setIsUnlocked(true);
       },

@@ -26,10 +26,10 @@ export function useAppStart(services) {
     if (isSettled) services.splashScreen.hide();
   }, [isSettled, services]);
 
-  function retry() {
+  function retryStart() {
     setResult(null);
     setAttempt(attempt + 1);
   }
 
-  return { isSettled, store: result?.store, error: result?.error, retry };
+  return { isSettled, store: result?.store, error: result?.error, retryStart };
 }

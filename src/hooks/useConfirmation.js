@@ -3,14 +3,14 @@ import { useSheet } from './useSheet';
 
 /**
  * Holds the state of one `ConfirmSheet`.
- * `ask({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves to the user's answer
+ * `askQuestion({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves to the user's answer
  * after the sheet has closed.
  */
 export function useConfirmation() {
   const sheet = useSheet();
   const { open } = sheet;
 
-  const ask = useCallback(
+  const askQuestion = useCallback(
     (question) => new Promise((resolve) => open({ ...question, resolve })),
     [open],
   );
@@ -21,5 +21,5 @@ export function useConfirmation() {
     resolve(isConfirmed);
   }
 
-  return { sheet, ask, submitAnswer };
+  return { sheet, askQuestion, submitAnswer };
 }

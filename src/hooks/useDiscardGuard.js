@@ -20,7 +20,7 @@ export function useDiscardGuard(hasUnsavedEdits) {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const shouldLeave = isSavedRef.current || (await confirmation.ask(DISCARD_QUESTION));
+    const shouldLeave = isSavedRef.current || (await confirmation.askQuestion(DISCARD_QUESTION));
     if (shouldLeave) navigation.dispatch(data.action);
   });
 

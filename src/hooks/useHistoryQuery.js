@@ -26,11 +26,11 @@ export function useHistoryQuery(readHistory, key) {
     };
   }, [dispatch, readHistory, key, historyRevision, retryCount]);
 
-  function retry() {
+  function retryQuery() {
     setResult(null);
     setRetryCount(retryCount + 1);
   }
 
   const { data, hasFailed = false } = result?.key === key ? result : {};
-  return { data, hasFailed, retry };
+  return { data, hasFailed, retryQuery };
 }

@@ -49,7 +49,7 @@ export function FirstLaunchStack() {
 
 export function ParentStack() {
   // These screens link to Staff, so returning to one of them is leaving Settings.
-  const lockListeners = { focus: useAdminAccess().lock };
+  const lockListeners = { focus: useAdminAccess().lockSettings };
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={ParentTabs} />

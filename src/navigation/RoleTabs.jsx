@@ -15,11 +15,11 @@ const renderTabBar = (props) => <TabBar {...props} />;
 const renderAdminGuard = ({ children }) => <AdminGuard isTab>{children}</AdminGuard>;
 
 export function ParentTabs() {
-  const { lock } = useAdminAccess();
+  const { lockSettings } = useAdminAccess();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
-      <Tab.Screen name="Today" component={TodayScreen} listeners={{ focus: lock }} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} listeners={{ focus: lock }} />
+      <Tab.Screen name="Today" component={TodayScreen} listeners={{ focus: lockSettings }} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} listeners={{ focus: lockSettings }} />
       <Tab.Screen name="Settings" component={SettingsScreen} layout={renderAdminGuard} />
     </Tab.Navigator>
   );

@@ -26,7 +26,7 @@ export function CalendarScreen() {
                 tone="error"
                 title="Could not read this month"
                 message="Nothing was changed or deleted."
-                action={{ label: 'Try again', onPress: calendar.retry }}
+                action={{ label: 'Try again', onPress: calendar.retryQuery }}
               />
             )}
             <MonthGrid calendar={calendar} />

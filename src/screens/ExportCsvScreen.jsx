@@ -15,7 +15,7 @@ export function ExportCsvScreen() {
   if (csvExport.hasFailed) {
     return (
       <Screen title="Export CSV">
-        <HistoryFailurePanel onRetry={csvExport.retry} />
+        <HistoryFailurePanel onRetry={csvExport.retryQuery} />
       </Screen>
     );
   }

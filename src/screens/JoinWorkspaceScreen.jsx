@@ -13,7 +13,7 @@ export function JoinWorkspaceScreen() {
   const { role, step, keyForm } = join;
 
   const footersByStep = {
-    key: <Button label="Continue" isBusy={keyForm.isSubmitting} onPress={keyForm.submit} />,
+    key: <Button label="Continue" isBusy={keyForm.isSubmitting} onPress={keyForm.submitForm} />,
     review: <Button label="Continue as parent" onPress={join.acceptReview} />,
   };
 

@@ -17,7 +17,9 @@ export function NoteEditorScreen() {
       title="Handover note"
       maxWidth={hasStaff ? columnsMaxWidth : undefined}
       footer={
-        hasStaff && <Button label="Save note" isBusy={editor.isSaving} onPress={editor.submit} />
+        hasStaff && (
+          <Button label="Save note" isBusy={editor.isSaving} onPress={editor.submitNote} />
+        )
       }
     >
       {hasStaff ? (

@@ -48,7 +48,7 @@ export function RegisterCompletionScreen({ navigation, route }) {
     <Screen
       title={TITLE}
       isScrollable={false}
-      footer={<Button label="Confirm" isBusy={form.isBusy} onPress={form.confirm} />}
+      footer={<Button label="Confirm" isBusy={form.isBusy} onPress={form.confirmRegistration} />}
     >
       <FlashList
         ref={listRef}

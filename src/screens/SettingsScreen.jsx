@@ -13,7 +13,7 @@ import { useSettingsSummary } from '../hooks/settings/useSettingsSummary';
 import { useAdminAccess } from '../hooks/useAdminAccess';
 
 export function SettingsScreen({ navigation }) {
-  const { lock } = useAdminAccess();
+  const { lockSettings } = useAdminAccess();
   const summary = useSettingsSummary();
 
   const renderLink = (routeName, icon, title, subtitle) => (
@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }) {
     <Page>
       <ScrollView contentContainerStyle={styles.content}>
         <TabHeader caption="Administrator" title="Settings">
-          <IconButton icon="lock-closed-outline" label="Lock Settings" onPress={lock} />
+          <IconButton icon="lock-closed-outline" label="Lock Settings" onPress={lockSettings} />
         </TabHeader>
         <Columns>
           <>

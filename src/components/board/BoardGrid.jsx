@@ -29,7 +29,7 @@ export function BoardGrid({ items, width, sync, header, footer }) {
         keyExtractor={(item) => item.itemId}
         renderItem={renderCard}
         refreshing={sync.isRefreshing}
-        onRefresh={sync.refresh}
+        onRefresh={sync.refreshBoard}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

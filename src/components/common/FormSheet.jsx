@@ -7,13 +7,13 @@ import { Sheet } from './Sheet';
 export function FormSheet({ sheet, hasUnsavedEdits, children, ...sheetProps }) {
   const confirmation = useConfirmation();
 
-  async function dismiss() {
-    if (!hasUnsavedEdits || (await confirmation.ask(DISCARD_QUESTION))) sheet.close();
+  async function dismissSheet() {
+    if (!hasUnsavedEdits || (await confirmation.askQuestion(DISCARD_QUESTION))) sheet.close();
   }
 
   // The question is nested, because iOS presents a modal only from the topmost one.
   return (
-    <Sheet sheet={sheet} onDismiss={dismiss} {...sheetProps}>
+    <Sheet sheet={sheet} onDismiss={dismissSheet} {...sheetProps}>
       {children}
       <ConfirmSheet confirmation={confirmation} />
     </Sheet>

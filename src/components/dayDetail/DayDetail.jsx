@@ -16,12 +16,12 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** The registrations, unregistered progress and notes of `date`, as a list that scrolls itself. */
 export function DayDetail({ date, bottomInset = 0 }) {
-  const { rows, today, closedDay, isLoading, hasFailed, retry, expandChecklist } =
+  const { rows, today, closedDay, isLoading, hasFailed, retryQuery, expandChecklist } =
     useDayDetail(date);
 
   function renderPlaceholder() {
     if (isLoading) return <Skeleton rowCount={4} />;
-    if (hasFailed) return <HistoryFailurePanel onRetry={retry} />;
+    if (hasFailed) return <HistoryFailurePanel onRetry={retryQuery} />;
     return <EmptyDayPanel date={date} today={today} closedDay={closedDay} />;
   }
 

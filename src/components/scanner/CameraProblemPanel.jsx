@@ -18,7 +18,7 @@ const PROBLEMS = {
     title: 'The camera did not start',
     message: 'Another app may be using it. Close that app, then try again.',
     button: { label: 'Try again', icon: 'refresh' },
-    actionName: 'retry',
+    actionName: 'restartCamera',
   },
 };
 

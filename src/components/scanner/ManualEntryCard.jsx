@@ -19,14 +19,14 @@ export function ManualEntryCard({ entry, label, isAsciiOnly, shouldFocus }) {
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={entry.changeText}
-        onSubmitEditing={entry.submit}
+        onSubmitEditing={entry.submitCode}
       />
       {entry.errorDetail && (
         <AppText variant="caption" tone="error" style={styles.errorDetail}>
           {entry.errorDetail}
         </AppText>
       )}
-      <Button label="Check code" onPress={entry.submit} />
+      <Button label="Check code" onPress={entry.submitCode} />
     </Card>
   );
 }

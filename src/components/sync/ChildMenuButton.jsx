@@ -9,7 +9,7 @@ export function ChildMenuButton() {
   const menu = useChildMenu();
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Device menu" onPress={menu.open} />
+      <IconButton icon="ellipsis-horizontal" label="Device menu" onPress={menu.sheet.open} />
       <Sheet sheet={menu.sheet} title="This device" message="It is a child, so it can only view.">
         <RowGroup>
           <ListRow
@@ -29,7 +29,7 @@ export function ChildMenuButton() {
             tone="error"
             title="Leave this workplace"
             subtitle="Removes its records from this device"
-            onPress={menu.leave}
+            onPress={menu.confirmLeaving}
           />
         </RowGroup>
       </Sheet>

@@ -9,7 +9,7 @@ import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 
 export function FailedChanges() {
-  const { failedCount, entries, isRetrying, retry } = useFailedChanges();
+  const { failedCount, entries, isRetrying, retryChanges } = useFailedChanges();
   if (failedCount === 0) return null;
 
   const unlistedCount = failedCount - entries.length;
@@ -30,7 +30,7 @@ export function FailedChanges() {
         ))}
         {unlistedCount > 0 && entries.length > 0 && <ListRow title={`And ${unlistedCount} more`} />}
       </RowGroup>
-      <Button label="Try again" icon="refresh" isBusy={isRetrying} onPress={retry} />
+      <Button label="Try again" icon="refresh" isBusy={isRetrying} onPress={retryChanges} />
     </Section>
   );
 }

@@ -35,7 +35,7 @@ export function SyncKeyForm({ form }) {
         value={form.keyText}
         error={form.error}
         onChangeText={form.changeKeyText}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </>
   );

@@ -64,7 +64,7 @@ function RefusalPanel({ sync: { refusal, actions } }) {
       title={title}
       message={`${cause} Everything is still saved on this device.`}
     >
-      <Button label={actionLabel} onPress={actions.reconnect} />
+      <Button label={actionLabel} onPress={actions.reconnectAsParent} />
       <Button label="Turn on with a new key" variant="secondary" onPress={actions.turnOn} />
     </MessagePanel>
   );

@@ -11,7 +11,7 @@ export function CarryOverNotice({ folder, sessionDate }) {
   const confirmation = useConfirmation();
 
   async function endCarryOver() {
-    const isConfirmed = await confirmation.ask({
+    const isConfirmed = await confirmation.askQuestion({
       title: 'Leave yesterday’s list?',
       message: 'Its checks stay in the Calendar, but it can no longer be registered.',
       confirmLabel: 'Leave it unregistered',

@@ -23,7 +23,7 @@ export function EmptyChecklist({ folder, hasItems, filters }) {
       title="Nothing unfinished here"
       message={`Every item ${filters.locationId ? 'in this location' : 'on this list'} is done.`}
     >
-      <Button label="Show all items" variant="secondary" onPress={filters.clear} />
+      <Button label="Show all items" variant="secondary" onPress={filters.clearFilters} />
     </MessagePanel>
   );
 }

@@ -21,11 +21,15 @@ export function ItemMenuSheet({ sheet }) {
       {menu.isFlagged ? (
         <>
           <Button label="Save comment" onPress={menu.saveComment} />
-          <Button label="Mark as Unconfirmed" variant="secondary" onPress={menu.unflag} />
+          <Button label="Mark as Unconfirmed" variant="secondary" onPress={menu.markUnconfirmed} />
         </>
       ) : (
         <>
-          <Button label="Mark as Needs attention" icon="alert-circle" onPress={menu.flag} />
+          <Button
+            label="Mark as Needs attention"
+            icon="alert-circle"
+            onPress={menu.markAttention}
+          />
           <Button label="Save comment only" variant="secondary" onPress={menu.saveComment} />
         </>
       )}

@@ -14,20 +14,20 @@ export function useForgotPin() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const lastBackupAt = useSelector(selectLastBackupAt);
-  const { isUnlocked, unlock } = useAdminAccess();
+  const { isUnlocked, unlockSettings } = useAdminAccess();
 
   const fileForm = useBackupFileForm({
     stageNames: STAGE_NAMES,
     defaultFailureCode: 'fileUnreadable',
     async openBackup(options) {
       await dispatch(verifyRecoveryBackup(options));
-      unlock();
+      unlockSettings();
     },
   });
 
   async function saveNewPin(pin) {
     await dispatch(savePin(pin));
-    unlock();
+    unlockSettings();
     showToast({ tone: 'success', title: 'New PIN saved' });
     navigation.goBack();
   }

@@ -6,17 +6,17 @@ import { useExclusiveAction } from '../useExclusiveAction';
 
 /**
  * Returns the Board's view of sync. `connection` is 'online', 'offline' or 'refused'.
- * `isRefreshing` is true during `refresh()` only; `useSyncLoop` polls for every screen.
+ * `isRefreshing` is true during `refreshBoard()` only; `useSyncLoop` polls for every screen.
  */
 export function useBoardSync() {
   const dispatch = useDispatch();
   const connection = useSelector(selectConnection);
   const lastReceivedAt = useSelector(selectLastReceivedAt);
-  const [refresh, isRefreshing] = useExclusiveAction(() => dispatch(runSyncCycle()));
+  const [refreshBoard, isRefreshing] = useExclusiveAction(() => dispatch(runSyncCycle()));
   return {
     connection: connection === 'off' ? 'refused' : connection,
     lastReceivedAt,
     isRefreshing,
-    refresh,
+    refreshBoard,
   };
 }

@@ -26,7 +26,7 @@ export function useCalendar() {
   const currentMonth = toMonth(today);
   const month = chosenMonth ?? currentMonth;
 
-  const { data: storedMonth, hasFailed, retry } = useHistoryQuery(readMonth, month);
+  const { data: storedMonth, hasFailed, retryQuery } = useHistoryQuery(readMonth, month);
   const activity = storedMonth && mergeMonthActivity(storedMonth, currentChecklists, today);
   const weeks = getMonthWeeks(month, locale.getFirstWeekday()).map((dates) =>
     dates.map((date) => createCalendarDay(date, { activity, closedDays, today })),
@@ -42,7 +42,7 @@ export function useCalendar() {
     month,
     weeks,
     hasFailed,
-    retry,
+    retryQuery,
     isLoading: !storedMonth && !hasFailed,
     isCurrentMonth: month === currentMonth,
     /** The date beside the grid, or `null` in a window that has no room for it. */

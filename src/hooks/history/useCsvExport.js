@@ -9,7 +9,7 @@ import { useHistoryQuery } from '../useHistoryQuery';
 export function useCsvExport() {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const { data: ranges, hasFailed, retry } = useHistoryQuery(readExportRanges, today);
+  const { data: ranges, hasFailed, retryQuery } = useHistoryQuery(readExportRanges, today);
   const [rangeIndex, setRangeIndex] = useState(0);
   const [progressFraction, setProgressFraction] = useState(0);
   const abortControllerRef = useRef(null);
@@ -37,7 +37,7 @@ export function useCsvExport() {
     ranges,
     range,
     hasFailed,
-    retry,
+    retryQuery,
     isExporting,
     progressFraction,
     selectRangeIndex: setRangeIndex,

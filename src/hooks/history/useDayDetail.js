@@ -12,7 +12,7 @@ export function useDayDetail(date) {
   const today = useFocusedSelector(selectToday);
   const closedDay = useFocusedSelector((state) => selectClosedDay(state, date));
   const currentChecklists = useFocusedSelector(selectCurrentChecklists);
-  const { data: storedDay, hasFailed, retry } = useHistoryQuery(readDay, date);
+  const { data: storedDay, hasFailed, retryQuery } = useHistoryQuery(readDay, date);
   const [expandedIds, setExpandedIds] = useState([]);
   const isChecklistExpected = !closedDay && date <= today;
 
@@ -28,7 +28,7 @@ export function useDayDetail(date) {
     today,
     closedDay,
     hasFailed,
-    retry,
+    retryQuery,
     isLoading: !storedDay && !hasFailed,
     expandChecklist: (id) => setExpandedIds((ids) => [...ids, id]),
   };

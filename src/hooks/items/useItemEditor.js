@@ -99,7 +99,7 @@ export function useItemEditor({ itemId: initialItemId, folder }) {
   }
 
   async function deleteItem() {
-    const isConfirmed = await deletion.ask({
+    const isConfirmed = await deletion.askQuestion({
       title: 'Delete this item?',
       message: `“${item.title}” leaves the checklist, and past records keep it. To pause it for a season, put it on hold instead.`,
       confirmLabel: 'Delete',

@@ -33,14 +33,14 @@ function useLockCountdown(lockedUntil) {
 export function usePinGate() {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const { unlock } = useAdminAccess();
+  const { unlockSettings } = useAdminAccess();
   const { failedAttemptCount, lockedUntil } = useSelector(selectPinLock);
   const secondCount = useLockCountdown(lockedUntil);
   const isLockedOut = lockedUntil !== null;
 
   async function submitPin(pin) {
     if (await dispatch(verifyPin(pin))) {
-      unlock();
+      unlockSettings();
     } else {
       haptics.playError();
       AccessibilityInfo.announceForAccessibility('Wrong PIN');

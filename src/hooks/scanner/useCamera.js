@@ -47,7 +47,7 @@ export function useCamera({ isEnabled = true } = {}) {
     markFailed: () => setPreview({ phase: 'failed', isTorchOn: false }),
     requestPermission,
     openDeviceSettings: () => deviceSettings.open(),
-    retry() {
+    restartCamera() {
       setPreview(INITIAL_PREVIEW);
       checkPermission();
     },

@@ -52,7 +52,7 @@ export function useItemScanner({ itemId, folder }) {
   }, [isMatched, navigation]);
 
   // A persistent toast must not outlive the camera view that explains it.
-  const { clear: clearMismatch } = mismatch;
+  const { clearMismatch } = mismatch;
   useEffect(() => {
     if (!camera.isPreviewMounted) clearMismatch();
   }, [camera.isPreviewMounted, clearMismatch]);
@@ -61,7 +61,7 @@ export function useItemScanner({ itemId, folder }) {
     if (isFinishedRef.current) return true;
     if (!dispatch(confirmQrItem({ itemId, folder, inputText, confirmationMethod }))) return false;
     isFinishedRef.current = true;
-    mismatch.clear();
+    clearMismatch();
     haptics.playSuccess();
     const message = describeRemainingItems(selectProgress(store.getState(), folder));
     showToast({ tone: 'success', title: 'Done', message });
@@ -74,12 +74,12 @@ export function useItemScanner({ itemId, folder }) {
   function checkScannedCode(event) {
     if (!navigation.isFocused() || confirmation.sheet.phase !== 'closed') return;
     const text = getScannedText(event);
-    if (!confirmCode(text, 'scan')) mismatch.report(text);
+    if (!confirmCode(text, 'scan')) mismatch.reportMismatch(text);
   }
 
   async function reportMissingLabel() {
     if (isFinishedRef.current) return;
-    const isConfirmed = await confirmation.ask({
+    const isConfirmed = await confirmation.askQuestion({
       title: 'Label missing?',
       message:
         'This item will be marked Needs attention. An administrator can print the label again in Settings, under Items.',

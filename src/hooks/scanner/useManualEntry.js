@@ -16,7 +16,7 @@ export function useManualEntry(confirmCode) {
     setProblem(null);
   }
 
-  function submit() {
+  function submitCode() {
     if (text.trim() === '') {
       setProblem({ error: 'Type the code printed on the label.' });
     } else if (!confirmCode(text)) {
@@ -26,5 +26,5 @@ export function useManualEntry(confirmCode) {
     }
   }
 
-  return { text, error: problem?.error, errorDetail: problem?.detail, changeText, submit };
+  return { text, error: problem?.error, errorDetail: problem?.detail, changeText, submitCode };
 }

@@ -27,30 +27,30 @@ export function useMismatchFeedback() {
 
   useEffect(() => cancelTimers, [cancelTimers]);
 
-  const clear = useCallback(() => {
+  const clearMismatch = useCallback(() => {
     cancelTimers();
     setIsShown(false);
     hideToast();
   }, [cancelTimers]);
 
-  function show(text) {
+  function showMismatch(text) {
     const message = describeCodeOwners(selectItems(store.getState()), text);
     showToast({ tone: 'error', title: MISMATCH_MESSAGE, message, isPersistent: true });
     haptics.playError();
     setIsShown(true);
   }
 
-  function report(text) {
+  function reportMismatch(text) {
     const now = Date.now();
     const isInView = now - lastSeenByTextRef.current.get(text) < HIDE_DELAY_MS;
     lastSeenByTextRef.current.set(text, now);
     if (!isInView) {
       clearTimeout(showTimeoutRef.current);
-      showTimeoutRef.current = setTimeout(() => show(text), SHOW_DELAY_MS);
+      showTimeoutRef.current = setTimeout(() => showMismatch(text), SHOW_DELAY_MS);
     }
     clearTimeout(hideTimeoutRef.current);
-    hideTimeoutRef.current = setTimeout(clear, HIDE_DELAY_MS);
+    hideTimeoutRef.current = setTimeout(clearMismatch, HIDE_DELAY_MS);
   }
 
-  return { isShown, report, clear };
+  return { isShown, reportMismatch, clearMismatch };
 }

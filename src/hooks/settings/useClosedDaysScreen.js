@@ -16,7 +16,7 @@ export function useClosedDaysScreen() {
   const removal = useConfirmation();
 
   async function removeDate(closedDate) {
-    const isConfirmed = await removal.ask({
+    const isConfirmed = await removal.askQuestion({
       title: 'Remove this closed date?',
       message: formatClosedDate(closedDate.date),
       confirmLabel: 'Remove',

@@ -25,7 +25,7 @@ export function useLocationsScreen() {
         ? `Its ${formatCount(itemCount, 'item')} will stay, without a location.`
         : 'No items use it.';
     await sheet.close();
-    const isConfirmed = await deletion.ask({
+    const isConfirmed = await deletion.askQuestion({
       title: `Delete “${location.name}”?`,
       message: `${itemsMessage} Past records keep the name.`,
       confirmLabel: 'Delete',

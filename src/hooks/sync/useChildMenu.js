@@ -16,11 +16,11 @@ export function useChildMenu() {
     navigation.navigate('JoinWorkspace', params);
   }
 
-  async function leave() {
+  async function confirmLeaving() {
     await sheet.close();
     try {
       const question = { title: 'Leave this workplace?', confirmLabel: 'Remove and leave' };
-      if (await discardCopy.ask(question)) await dispatch(leaveWorkspace());
+      if (await discardCopy.askQuestion(question)) await dispatch(leaveWorkspace());
     } catch {
       showWriteFailureToast();
     }
@@ -29,8 +29,7 @@ export function useChildMenu() {
   return {
     sheet,
     discardCopy,
-    leave,
-    open: () => sheet.open(),
+    confirmLeaving,
     changeRole: () => openJoinScreen({ role: 'parent', shouldUseCurrentKey: true }),
     enterKey: () => openJoinScreen({ role: 'child' }),
   };

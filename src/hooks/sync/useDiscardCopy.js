@@ -5,7 +5,7 @@ import { countLocalOnlyRecords } from '../../redux/sync/queueThunks';
 import { useConfirmation } from '../useConfirmation';
 
 /**
- * Holds the state of one `DiscardCopySheet`. `ask({ title, confirmLabel })` resolves to whether the
+ * Holds the state of one `DiscardCopySheet`. `askQuestion({ title, confirmLabel })` resolves to whether the
  * device's records may be discarded. With `shouldSkipIfSafe`, it asks only if some could be lost.
  */
 export function useDiscardCopy() {
@@ -13,11 +13,11 @@ export function useDiscardCopy() {
   const navigation = useNavigation();
   const confirmation = useConfirmation();
 
-  async function ask({ shouldSkipIfSafe = false, ...question }) {
+  async function askQuestion({ shouldSkipIfSafe = false, ...question }) {
     const localOnlyCount = await store.dispatch(countLocalOnlyRecords());
     if (localOnlyCount === 0 && shouldSkipIfSafe) return true;
     const isSyncOn = selectIsSyncOn(store.getState());
-    return confirmation.ask({ ...question, localOnlyCount, isSyncOn });
+    return confirmation.askQuestion({ ...question, localOnlyCount, isSyncOn });
   }
 
   async function openBackup() {
@@ -25,5 +25,5 @@ export function useDiscardCopy() {
     navigation.navigate('Backup');
   }
 
-  return { ...confirmation, ask, openBackup };
+  return { ...confirmation, askQuestion, openBackup };
 }

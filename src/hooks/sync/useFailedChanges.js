@@ -13,8 +13,8 @@ export function useFailedChanges() {
   const failedCount = useSelector(selectFailedCount);
   const listedCount = Math.min(failedCount, MAX_LISTED_COUNT);
   const { data: entries = [] } = useHistoryQuery(readFailedEntries, listedCount);
-  const [retry, isRetrying] = useExclusiveAction(() =>
+  const [retryChanges, isRetrying] = useExclusiveAction(() =>
     dispatch(retryFailedChanges()).catch(showWriteFailureToast),
   );
-  return { failedCount, entries, isRetrying, retry };
+  return { failedCount, entries, isRetrying, retryChanges };
 }

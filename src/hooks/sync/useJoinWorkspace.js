@@ -45,14 +45,14 @@ export function useJoinWorkspace() {
 
   async function confirmDiscard(syncKey) {
     if (!selectIsCopyDiscarded(store.getState(), { role, syncKey })) return true;
-    return discardCopy.ask({
+    return discardCopy.askQuestion({
       title: 'Replace this device’s records?',
       confirmLabel: 'Remove and continue',
       shouldSkipIfSafe: true,
     });
   }
 
-  async function join(joinThunk) {
+  async function applyJoin(joinThunk) {
     // A change of role replaces the whole navigator.
     const isRoleUnchanged = selectRole(store.getState()) === role;
     await store.dispatch(joinThunk);
@@ -62,7 +62,8 @@ export function useJoinWorkspace() {
 
   async function joinWithKey(syncKey) {
     await store.dispatch(verifySyncKey(syncKey));
-    if (navigation.isFocused() && (await confirmDiscard(syncKey))) await join(joinAsChild(syncKey));
+    if (navigation.isFocused() && (await confirmDiscard(syncKey)))
+      await applyJoin(joinAsChild(syncKey));
   }
 
   async function reviewWorkspace(syncKey) {
@@ -91,7 +92,7 @@ export function useJoinWorkspace() {
     setPinError(null);
     setIsCheckingPin(true);
     try {
-      await join(joinAsParent({ syncKey: workspace.syncKey, pin }));
+      await applyJoin(joinAsParent({ syncKey: workspace.syncKey, pin }));
     } catch (error) {
       const message = error.kind === 'forbidden' ? 'Wrong PIN.' : describeSyncError(error);
       haptics.playError();

@@ -51,7 +51,7 @@ export function useSyncKeyForm(onSubmit) {
     keyText: form.values.keyText,
     error: form.status ?? (form.submitCount > 0 ? form.errors.keyText : undefined),
     isSubmitting,
-    submit: () => form.submitForm(),
+    submitForm: () => form.submitForm(),
 
     changeKeyText(text) {
       form.setStatus(undefined);

@@ -85,7 +85,7 @@ export function useSyncSettings() {
   });
 
   async function confirmChange(change) {
-    if (await confirmation.ask(change.question)) await applyChange(change);
+    if (await confirmation.askQuestion(change.question)) await applyChange(change);
   }
 
   const openJoinScreen = (params) => navigation.navigate('JoinWorkspace', params);
@@ -103,7 +103,7 @@ export function useSyncSettings() {
       turnOff: () => confirmChange(changes.turnOff),
       becomeChild: () => confirmChange(changes.becomeChild),
       enterKey: () => openJoinScreen({ role: 'parent' }),
-      reconnect: () => openJoinScreen({ role: 'parent', shouldUseCurrentKey: true }),
+      reconnectAsParent: () => openJoinScreen({ role: 'parent', shouldUseCurrentKey: true }),
       joinAsChild: () => openJoinScreen({ role: 'child' }),
     },
   };

@@ -12,7 +12,7 @@ export function useChecklistFilters(folder) {
     shallowEqual,
   );
 
-  function clear() {
+  function clearFilters() {
     setLocationId(null);
     setIsUnfinishedOnly(false);
   }
@@ -24,6 +24,6 @@ export function useChecklistFilters(folder) {
     visibleItems,
     setLocationId,
     setIsUnfinishedOnly,
-    clear,
+    clearFilters,
   };
 }

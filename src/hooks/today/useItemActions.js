@@ -16,7 +16,7 @@ export function useItemActions() {
   const { haptics } = useServices();
   const confirmation = useConfirmation();
   const menuSheet = useSheet();
-  const { ask } = confirmation;
+  const { askQuestion } = confirmation;
   const { open: openMenuSheet } = menuSheet;
 
   const pressItem = useCallback(
@@ -29,7 +29,7 @@ export function useItemActions() {
       } else if (!isDone) {
         navigation.navigate('Scanner', target);
       } else {
-        const shouldClear = await ask({
+        const shouldClear = await askQuestion({
           title: 'Clear this check?',
           message: `“${item.title}” will need its code again.`,
           confirmLabel: 'Clear check',
@@ -40,7 +40,7 @@ export function useItemActions() {
         if (shouldClear && currentItem) dispatch(clearItemStatus(currentItem));
       }
     },
-    [ask, dispatch, haptics, navigation, store],
+    [askQuestion, dispatch, haptics, navigation, store],
   );
 
   const openItemMenu = useCallback(

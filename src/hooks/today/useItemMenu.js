@@ -35,8 +35,8 @@ export function useItemMenu(sheet) {
     error: form.errors.comment,
     changeComment: form.handleChange('comment'),
     saveComment: () => closeWith(saveChangedComment),
-    flag: () => closeWith((comment) => dispatch(flagItem(item, comment))),
-    unflag: () =>
+    markAttention: () => closeWith((comment) => dispatch(flagItem(item, comment))),
+    markUnconfirmed: () =>
       closeWith((comment) => {
         saveChangedComment(comment);
         dispatch(clearItemStatus(item));

@@ -18,7 +18,7 @@ export function useNoteEditor() {
     onSubmit: saveNote,
   });
   const discardGuard = useDiscardGuard(form.values.text.trim() !== '');
-  const [submit, isSaving] = useExclusiveAction(() => {
+  const [submitNote, isSaving] = useExclusiveAction(() => {
     // The keyboard would cover the staff picker and its error.
     Keyboard.dismiss();
     return form.submitForm();
@@ -47,6 +47,6 @@ export function useNoteEditor() {
     discardGuard,
     changeText: form.handleChange('text'),
     selectStaffMember: form.handleChange('staffId'),
-    submit,
+    submitNote,
   };
 }

@@ -38,7 +38,7 @@ export function useRegistration(folder) {
     setIsStaffMissing(false);
   }
 
-  const [confirm, isSaving] = useExclusiveAction(async () => {
+  const [confirmRegistration, isSaving] = useExclusiveAction(async () => {
     const staffMember = staff.find(({ id }) => id === staffId);
     if (!staffMember) {
       setIsStaffMissing(true);
@@ -70,6 +70,6 @@ export function useRegistration(folder) {
     staffError: isStaffMissing ? 'Choose who is signing off.' : undefined,
     isBusy: isSaving || submittedChecklist !== null,
     selectStaffMember,
-    confirm,
+    confirmRegistration,
   };
 }

@@ -28,7 +28,7 @@ export function useToday() {
 
   if (choice.dayKey !== dayKey) {
     setChoice({ dayKey, folder: defaultFolder });
-    filters.clear();
+    filters.clearFilters();
   }
 
   function changeFolder(nextFolder) {
