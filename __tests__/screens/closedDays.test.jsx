@@ -125,3 +125,13 @@ test('reopens today when its date is removed', async () => {
 
   expect(screen.queryByText('Closed day')).not.toBeOnTheScreen();
 });
+
+test('asks before the sheet drops a typed label', async () => {
+  await openClosedDays();
+  await pressButton('Add date');
+  await typeText('Label (optional)', 'Christmas');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -107,6 +107,8 @@ test('staff', async ({ page, open, capture }) => {
   await fillField(page, 'New name', 'Y. Tanaka');
   await pressButton(page, 'Rename');
   await capture('settings-staff-duplicate');
+  await pressButton(page, 'Close');
+  await capture('settings-staff-discard');
 });
 
 test('locations', async ({ page, open, capture }) => {
